@@ -1,0 +1,25 @@
+import { QueryClient } from '@tanstack/react-query';
+
+// The first element of every query key. A mutation invalidates the scopes whose tables it changes.
+export const QUERY_SCOPES = {
+    STARTUP: 'startup',
+    SETTINGS: 'settings',
+    ONBOARDING: 'onboarding',
+    BILLING: 'billing',
+    SAVED_CALCULATIONS: 'savedCalculations',
+    OVERTIME: 'overtime',
+    CALENDAR: 'calendar',
+    LEAVES: 'leaves',
+    SALARY: 'salary',
+    PETITION_DRAFTS: 'petitionDrafts',
+    PDF: 'pdf',
+};
+
+// The data is local and changes only through this app, so it never goes stale and needs no network.
+export const createQueryClient = () =>
+    new QueryClient({
+        defaultOptions: {
+            queries: { networkMode: 'always', staleTime: Infinity, gcTime: Infinity, retry: false },
+            mutations: { networkMode: 'always', gcTime: Infinity },
+        },
+    });

@@ -1,0 +1,40 @@
+import { translate } from '../locales/i18n';
+import { getDayOfMonth, getMonthNumber, getWeekday, getYear } from './dates';
+
+/** 'Ekim' */
+export const formatMonthName = dateOrMonth => translate(`dates.months.${getMonthNumber(dateOrMonth)}`);
+
+/** 'Eki' */
+export const formatShortMonthName = dateOrMonth => formatMonthName(dateOrMonth).slice(0, 3);
+
+/** 'Ekim 2026' */
+export const formatMonth = dateOrMonth => `${formatMonthName(dateOrMonth)} ${getYear(dateOrMonth)}`;
+
+/** 'Çarşamba' */
+export const formatWeekday = date => translate(`dates.weekdays.${getWeekday(date)}`);
+
+/** 'Çar', for a weekday from 1 (Monday) to 7. */
+export const formatShortWeekday = weekday => translate(`dates.shortWeekdays.${weekday}`);
+
+/** '14 Ekim' */
+export const formatDayAndMonth = date => `${getDayOfMonth(date)} ${formatMonthName(date)}`;
+
+/** '14 Ekim Çarşamba' */
+export const formatDayWithWeekday = date => `${formatDayAndMonth(date)} ${formatWeekday(date)}`;
+
+/** '14 Ekim 2026' */
+export const formatDate = date => `${formatDayAndMonth(date)} ${getYear(date)}`;
+
+/** '14.10.2026' */
+export const formatNumericDate = date => date.split('-').reverse().join('.');
+
+/** '1 Tem – 31 Ara 2026'; the first year appears only when it differs from the second. */
+export const formatDateRange = (startDate, endDate) => {
+    const formatDay = date => `${getDayOfMonth(date)} ${formatShortMonthName(date)}`;
+    const endText = `${formatDay(endDate)} ${getYear(endDate)}`;
+    if (startDate === endDate) {
+        return endText;
+    }
+    const startYear = getYear(startDate) === getYear(endDate) ? '' : ` ${getYear(startDate)}`;
+    return `${formatDay(startDate)}${startYear} – ${endText}`;
+};
