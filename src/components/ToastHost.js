@@ -1,0 +1,82 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { createThemedStyles } from '../theme/theme';
+import { radius, sizes, spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+// Clears the tab bar and a screen's bottom bar.
+const BOTTOM_OFFSET = 92;
+const TONE_ICONS = {
+    success: 'check-circle-outline',
+    danger: 'alert-circle-outline',
+    neutral: 'information-outline',
+};
+
+const ToastMessage = ({ message, tone = 'success', action, onHide }) => {
+    const styles = useStyles();
+
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(message);
+    }, [message]);
+
+    const handleAction = () => {
+        onHide();
+        return action.onPress();
+    };
+
+    return (
+        <View role="alert" style={styles.toast}>
+            <Icon name={TONE_ICONS[tone]} size={20} color="onFill" />
+            <AppText variant="bodyMedium" color="onFill" style={styles.message}>
+                {message}
+            </AppText>
+            {action && (
+                <Touchable style={styles.action} onPress={handleAction}>
+                    <AppText variant="bodyStrong" color="toastAction">
+                        {action.label}
+                    </AppText>
+                </Touchable>
+            )}
+        </View>
+    );
+};
+
+const toastConfig = {
+    message: ({ isVisible, props, hide }) => isVisible && <ToastMessage {...props} onHide={hide} />,
+};
+
+/** Shows the toasts of useShowToast. The newest mounted host receives them, so each open sheet has its own. */
+export const ToastHost = () => (
+    <Toast
+        config={toastConfig}
+        type="message"
+        position="bottom"
+        bottomOffset={BOTTOM_OFFSET + useSafeAreaInsets().bottom}
+    />
+);
+
+const useStyles = createThemedStyles(colors => ({
+    toast: {
+        minHeight: sizes.control,
+        alignSelf: 'stretch',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        marginHorizontal: spacing.lg,
+        paddingLeft: spacing.md,
+        paddingRight: spacing.sm,
+        borderRadius: radius.lg,
+        backgroundColor: colors.toast,
+    },
+    message: { flex: 1, paddingVertical: spacing.md },
+    action: {
+        minHeight: sizes.touchTarget,
+        justifyContent: 'center',
+        paddingHorizontal: spacing.sm,
+        borderRadius: radius.sm,
+    },
+}));

@@ -1,0 +1,66 @@
+import { TextInput as NativeTextInput, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { createThemedStyles } from '../../theme/theme';
+import { MAX_FONT_SCALE, fonts, radius, sizes, spacing } from '../../theme/tokens';
+import { AppText } from '../AppText';
+
+/** The bordered input inside TextField and NumberRow. `unit` follows the text. */
+export const TextBox = ({ label, unit, hasError, isNumeric, multiline, onChange, style, ...inputProps }) => {
+    const styles = useStyles();
+
+    // Paper draws the outline and its focus and error states. Its own input style assumes a floating label.
+    const renderInput = nativeProps => (
+        <View style={styles.content}>
+            <NativeTextInput
+                {...nativeProps}
+                style={[styles.input, isNumeric && styles.numeric, multiline && styles.multiline]}
+            />
+            {Boolean(unit) && (
+                <AppText variant="secondary" color="textTertiary" aria-hidden style={styles.unit}>
+                    {unit}
+                </AppText>
+            )}
+        </View>
+    );
+
+    return (
+        <TextInput
+            mode="outlined"
+            dense
+            aria-label={label}
+            error={hasError}
+            multiline={multiline}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            outlineStyle={styles.outline}
+            style={style}
+            render={renderInput}
+            onChangeText={onChange}
+            {...inputProps}
+        />
+    );
+};
+
+const useStyles = createThemedStyles(colors => ({
+    outline: { borderRadius: radius.md },
+    content: { flexDirection: 'row', alignItems: 'center' },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        minHeight: sizes.control,
+        paddingHorizontal: spacing.md,
+        paddingVertical: 0,
+        fontFamily: fonts.regular,
+        fontSize: 15,
+        color: colors.text,
+        outlineWidth: 0,
+        outlineStyle: 'solid',
+    },
+    numeric: {
+        minHeight: sizes.touchTarget,
+        fontFamily: fonts.semiBold,
+        textAlign: 'right',
+        fontVariant: ['tabular-nums'],
+    },
+    multiline: { minHeight: 88, paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
+    unit: { marginLeft: -6, marginRight: spacing.md },
+}));

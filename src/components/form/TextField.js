@@ -1,0 +1,10 @@
+import { memo } from 'react';
+import { FieldFrame } from './FieldFrame';
+import { TextBox } from './TextBox';
+
+/** A text input under its label. Other props go to the input. */
+export const TextField = memo(({ label, hint, error, scrollRequest, ...inputProps }) => (
+    <FieldFrame label={label} hint={hint} error={error} scrollRequest={scrollRequest}>
+        <TextBox label={label} hasError={Boolean(error)} {...inputProps} />
+    </FieldFrame>
+));

@@ -1,0 +1,27 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../context/ServicesContext';
+import { useShowToast } from '../context/ToastContext';
+
+/**
+ * Returns an async function that runs writeData(services, ...arguments) and then refreshes the queries in
+ * `queryScopes`. It resolves to { isSuccess, result } and never rejects: a failure is shown as a toast, and the
+ * caller keeps its form open.
+ */
+export const useDatabaseMutation = (queryScopes, writeData) => {
+    const { t } = useTranslation();
+    const services = useServices();
+    const queryClient = useQueryClient();
+    const showToast = useShowToast();
+
+    return async (...writeArguments) => {
+        try {
+            const result = await writeData(services, ...writeArguments);
+            await Promise.all(queryScopes.map(scope => queryClient.invalidateQueries({ queryKey: [scope] })));
+            return { isSuccess: true, result };
+        } catch (error) {
+            showToast({ message: t('states.saveFailed'), tone: 'danger' });
+            return { isSuccess: false, error };
+        }
+    };
+};
