@@ -1,0 +1,46 @@
+/**
+ * Implements the database service on sql.js. `SQL` is the initialized module and `bytes` an existing file.
+ * onCommit is called after each committed batch, which is how the app writes.
+ */
+export const createSqlJsDatabase = (SQL, { bytes, onCommit } = {}) => {
+    const connection = new SQL.Database(bytes);
+    const enableForeignKeys = () => connection.run('PRAGMA foreign_keys = ON');
+    enableForeignKeys();
+
+    const runStatement = (sql, parameters = []) => {
+        const statement = connection.prepare(sql);
+        try {
+            statement.bind(parameters);
+            const rows = [];
+            while (statement.step()) {
+                rows.push(statement.getAsObject());
+            }
+            return { rows, rowsAffected: connection.getRowsModified() };
+        } finally {
+            statement.free();
+        }
+    };
+
+    return {
+        execute: async (sql, parameters) => runStatement(sql, parameters),
+
+        executeBatch: async commands => {
+            connection.run('BEGIN');
+            try {
+                commands.forEach(({ sql, parameters }) => runStatement(sql, parameters));
+                connection.run('COMMIT');
+            } catch (error) {
+                connection.run('ROLLBACK');
+                throw error;
+            }
+            onCommit?.();
+        },
+
+        exportBytes: () => {
+            // Exporting reopens the connection, which resets its pragmas.
+            const fileBytes = connection.export();
+            enableForeignKeys();
+            return fileBytes;
+        },
+    };
+};

@@ -1,0 +1,21 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns CHROMIUM_PATH, or the first Chromium executable on PATH. */
+const findChromium = () => {
+    const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
+        EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+    );
+    const executablePath =
+        process.env.CHROMIUM_PATH ?? candidates.find(candidate => fs.existsSync(candidate));
+    if (!executablePath) {
+        throw new Error(
+            `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
+        );
+    }
+    return executablePath;
+};
+
+module.exports = { findChromium };
