@@ -1,0 +1,17 @@
+import * as v from 'valibot';
+import { MAX_CYCLE_DAY_COUNT, hasShift } from './cycles';
+
+const timeSchema = v.pipe(v.string(), v.isoTime());
+
+const shiftSchema = v.strictObject({
+    typeId: v.pipe(v.string(), v.nonEmpty()),
+    start: timeSchema,
+    end: timeSchema,
+});
+
+/** The parsed value of pattern_runs.cycleJson. A typeId may name a type that was deleted after the run. */
+export const cycleSchema = v.pipe(
+    v.array(v.nullable(shiftSchema)),
+    v.maxLength(MAX_CYCLE_DAY_COUNT),
+    v.check(hasShift, 'A cycle must contain at least one shift'),
+);
