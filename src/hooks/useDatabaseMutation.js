@@ -3,6 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
 import { useShowToast } from '../context/ToastContext';
 
+// Queries that no screen shows are removed, so a screen that opens later never starts from outdated data.
+const refreshQueries = (queryClient, scope) => {
+    queryClient.removeQueries({ queryKey: [scope], type: 'inactive' });
+    return queryClient.invalidateQueries({ queryKey: [scope] });
+};
+
 /**
  * Returns an async function that runs writeData(services, ...arguments) and then refreshes the queries in
  * `queryScopes`. It resolves to { isSuccess, result } and never rejects: a failure is shown as a toast, and the
@@ -17,7 +23,7 @@ export const useDatabaseMutation = (queryScopes, writeData) => {
     return async (...writeArguments) => {
         try {
             const result = await writeData(services, ...writeArguments);
-            await Promise.all(queryScopes.map(scope => queryClient.invalidateQueries({ queryKey: [scope] })));
+            await Promise.all(queryScopes.map(scope => refreshQueries(queryClient, scope)));
             return { isSuccess: true, result };
         } catch (error) {
             showToast({ message: t('states.saveFailed'), tone: 'danger' });
