@@ -1,6 +1,7 @@
 // A cycle is a list of days that repeats. A day is a shift, { typeId, start, end }, or null for a rest day.
 import seededTypes from '../../data/shiftTypes.json';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR, toMinuteOfDay, toTimeString } from '../../utils/dates';
+import { isOvernightShift } from '../shifts/shiftTime';
 
 export const CUSTOM_PATTERN_KEY = 'custom';
 export const MAX_CYCLE_DAY_COUNT = 42;
@@ -54,6 +55,19 @@ export const buildPresetCycle = (patternKey, startTime) =>
         const start = toTimeString(day.startMinute);
         const end = toTimeString(day.startMinute + day.hours * MINUTES_PER_HOUR);
         return { typeId: getSeededType(start, day.hours).id, start, end };
+    });
+
+export const buildDefaultShift = type => ({
+    typeId: type.id,
+    start: type.defaultStart,
+    end: type.defaultEnd,
+});
+
+/** Returns the index of the first day whose shift overlaps that of the next day in the cycle, or -1. */
+export const findOverlappingDayIndex = cycle =>
+    cycle.findIndex((day, index) => {
+        const nextDay = cycle[(index + 1) % cycle.length];
+        return day && nextDay && isOvernightShift(day) && day.end > nextDay.start;
     });
 
 export const hasShift = cycle => cycle.some(day => day !== null);

@@ -1,0 +1,49 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { QUERY_SCOPES } from '../../config/queryClient';
+import { useServices } from '../../context/ServicesContext';
+import { listLeaves } from '../../database/leaveRepository';
+import { countPatternRuns, getLastCustomCycle, listPatternRuns } from '../../database/patternRepository';
+import { listShiftEntries } from '../../database/shiftRepository';
+import { findRangeError } from '../../domain/patterns/patternPlan';
+
+export const usePatternRuns = () => {
+    const { database } = useServices();
+    return useQuery({
+        queryKey: [QUERY_SCOPES.CALENDAR, 'patternRuns'],
+        queryFn: () => listPatternRuns(database),
+        gcTime: 0,
+    });
+};
+
+export const usePatternRunCount = () => {
+    const { database } = useServices();
+    return useQuery({
+        queryKey: [QUERY_SCOPES.CALENDAR, 'patternRunCount'],
+        queryFn: () => countPatternRuns(database),
+    });
+};
+
+/** The editor copies this cycle into its form once, so it is never served from an outdated cache. */
+export const useLastCustomCycle = () => {
+    const { database } = useServices();
+    return useQuery({
+        queryKey: [QUERY_SCOPES.CALENDAR, 'lastCustomCycle'],
+        queryFn: () => getLastCustomCycle(database),
+        gcTime: 0,
+    });
+};
+
+/** A query of the { entries, leaves } that are already in a range. It does not run for an invalid range. */
+export const useRangeContents = ({ startDate, endDate }) => {
+    const { database } = useServices();
+    return useQuery({
+        queryKey: [QUERY_SCOPES.CALENDAR, 'patternRange', startDate, endDate],
+        queryFn: async () => ({
+            entries: await listShiftEntries(database, startDate, endDate),
+            leaves: await listLeaves(database, startDate, endDate),
+        }),
+        enabled: findRangeError({ startDate, endDate }) === null,
+        placeholderData: keepPreviousData,
+        gcTime: 0,
+    });
+};
