@@ -1,4 +1,4 @@
-// Both functions take `records`: { serviceStartDate, leaves, carryovers, today }.
+// The functions here take `records`: { serviceStartDate, leaves, carryovers, today }.
 import { groupBy } from '../../utils/collections';
 import { getYear } from '../../utils/dates';
 import { getEntitledDayCount, listEntitlementSteps } from './entitlement';
@@ -56,4 +56,17 @@ export const previewLeaveCharges = (leave, records) => {
         })),
         excessDayCount: Math.max(countExcessDays(leaveCharges), addedExcessDayCount),
     };
+};
+
+/**
+ * Returns the carryover to store with `leave`, or null. A leave in a later year draws on this year's remainder,
+ * which can be derived after New Year only if this year has a record.
+ */
+export const getOpeningCarryover = (leave, records) => {
+    const year = getYear(records.today);
+    const hasEnteredCarryover = records.carryovers.some(carryover => carryover.year <= year);
+    if (!records.serviceStartDate || hasEnteredCarryover || getYear(leave.startDate) <= year) {
+        return null;
+    }
+    return { year, dayCount: buildLeaveLedger(records).get(year).carryover.dayCount };
 };

@@ -5,6 +5,7 @@ export const STANDARD_DAY_COUNT = 20;
 export const SENIOR_DAY_COUNT = 30;
 export const SENIORITY_YEAR_COUNT = 10;
 export const DISABILITY_DAY_COUNT = 10;
+export const MAX_CARRYOVER_DAY_COUNT = SENIOR_DAY_COUNT + DISABILITY_DAY_COUNT;
 
 /** The anniversary of 29 February is 28 February in a common year. */
 const getAnniversaryDate = (serviceStartDate, yearCount) => addMonthsToDate(serviceStartDate, yearCount * 12);

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import { createDateRule } from '../../domain/fieldRules';
+import { previewLeaveCharges } from '../../domain/leave/balance';
+import { describeLeaveRange, validateLeaveRange } from '../../domain/leave/leaveRange';
+import { useForm } from '../useForm';
+
+const RULES = {
+    startDate: createDateRule({ isRequired: true }),
+    endDate: createDateRule({ isRequired: true }),
+};
+
+const buildPlan = (leave, records) => ({
+    leave,
+    ...describeLeaveRange(leave),
+    ...(records.serviceStartDate
+        ? previewLeaveCharges(leave, records)
+        : { yearCharges: [], excessDayCount: 0 }),
+});
+
+/**
+ * A form over the leave with `leaveId`, or over a new one from `startDate`. `plan` describes the chosen range and
+ * its charges, and is null while the range is incomplete or invalid.
+ */
+export const useLeaveForm = (records, { leaveId, startDate = null }) => {
+    const { createId } = useServices();
+    // Held in state, because saving or deleting changes `records` while the screen is still closing.
+    const [storedLeave] = useState(() => records.leaves.find(leave => leave.id === leaveId));
+    const [id] = useState(() => storedLeave?.id ?? createId());
+
+    const form = useForm({
+        rules: RULES,
+        initialInputs: {
+            startDate: storedLeave?.startDate ?? startDate,
+            endDate: storedLeave?.endDate ?? null,
+        },
+        validate: range =>
+            validateLeaveRange(range, {
+                otherLeaves: records.leaves.filter(leave => leave.id !== id),
+                serviceStartDate: records.serviceStartDate,
+            }),
+    });
+
+    return { form, storedLeave, plan: form.values && buildPlan({ id, ...form.values }, records) };
+};
