@@ -64,9 +64,10 @@ export const previewLeaveCharges = (leave, records) => {
  */
 export const getOpeningCarryover = (leave, records) => {
     const year = getYear(records.today);
-    const hasEnteredCarryover = records.carryovers.some(carryover => carryover.year <= year);
+    const hasEnteredCarryover = records.carryovers.some(row => row.year <= year);
     if (!records.serviceStartDate || hasEnteredCarryover || getYear(leave.startDate) <= year) {
         return null;
     }
-    return { year, dayCount: buildLeaveLedger(records).get(year).carryover.dayCount };
+    const { carryover, charges } = buildLeaveLedger(records).get(year);
+    return charges.length > 0 ? null : { year, dayCount: carryover.dayCount };
 };
