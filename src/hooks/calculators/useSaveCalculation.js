@@ -1,0 +1,81 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
+import { useShowToast } from '../../context/ToastContext';
+import { PREMIUM_FEATURES, getSavedCalculationLimit } from '../../domain/freeLimits';
+import { usePremiumGate } from '../usePremiumGate';
+import { useReopenedCalculation } from './useCalculatorForm';
+import { useSavedCalculationCount, useStoreSavedCalculation } from './useSavedCalculations';
+
+/**
+ * The steps of saving a calculator's `inputs` and `result`: the free limit, the title sheet and the write.
+ * `storedCalculation` is the { id, title } that the screen was reopened with or last saved, which Save updates.
+ */
+export const useSaveCalculation = ({ type, inputs, result, defaultTitle, onSaved }) => {
+    const { t } = useTranslation();
+    const { clock, createId } = useServices();
+    const showToast = useShowToast();
+    const { isPremium, runWithPremium } = usePremiumGate();
+    const savedCount = useSavedCalculationCount().data;
+    const storeCalculation = useStoreSavedCalculation();
+    const [storedCalculation, setStoredCalculation] = useState(useReopenedCalculation());
+    const [sheet, setSheet] = useState({ isVisible: false, title: '' });
+    const isPaywallPending = useRef(false);
+    const limit = getSavedCalculationLimit(isPremium);
+
+    const openSheet = title => setSheet({ isVisible: true, title });
+    const openSheetWithPremium = title =>
+        runWithPremium(PREMIUM_FEATURES.SAVED_CALCULATIONS, () => openSheet(title));
+
+    const requestSave = () => {
+        if (storedCalculation) {
+            openSheet(storedCalculation.title);
+        } else if (savedCount >= limit) {
+            openSheetWithPremium(defaultTitle);
+        } else {
+            openSheet(defaultTitle);
+        }
+    };
+
+    const save = async ({ title, isNew }) => {
+        const row = {
+            id: isNew ? createId() : storedCalculation.id,
+            type,
+            title,
+            inputsJson: JSON.stringify(inputs),
+            resultJson: JSON.stringify(result),
+            createdAt: clock.now().toISOString(),
+        };
+        const { isSuccess, result: isStored } = await storeCalculation(row, limit);
+        if (!isSuccess) {
+            return;
+        }
+        isPaywallPending.current = !isStored;
+        setSheet({ isVisible: false, title });
+        if (isStored) {
+            setStoredCalculation({ id: row.id, title });
+            showToast({ message: t(isNew ? 'savedCalculations.saved' : 'savedCalculations.updated') });
+            onSaved();
+        }
+    };
+
+    // iOS cannot present the Paywall until the sheet has closed.
+    const handleClosed = () => {
+        if (isPaywallPending.current) {
+            isPaywallPending.current = false;
+            openSheetWithPremium(sheet.title);
+        }
+    };
+
+    return {
+        requestSave,
+        sheetProps: {
+            isVisible: sheet.isVisible,
+            initialTitle: sheet.title,
+            storedTitle: storedCalculation?.title,
+            onSave: save,
+            onClose: () => setSheet({ ...sheet, isVisible: false }),
+            onClosed: handleClosed,
+        },
+    };
+};

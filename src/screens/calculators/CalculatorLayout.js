@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { useShowToast } from '../../context/ToastContext';
+import { useReopenedCalculation } from '../../hooks/calculators/useCalculatorForm';
+import { useSaveCalculation } from '../../hooks/calculators/useSaveCalculation';
+import { formatResult } from './formatResult';
+import { ResultBar } from './ResultBar';
+import { SaveCalculationSheet } from './SaveCalculationSheet';
+
+/**
+ * The frame of a calculator: its fields and breakdown, with the live result and Save in the bottom bar.
+ *
+ * `form` comes from useCalculatorForm. `result` is { amountKurus } or { dayCount }, or null while there is none;
+ * Save then shows the field errors, or `noResultMessage` if the fields are valid. `inputs` is what Save stores, in
+ * the format of domain/savedCalculations.js.
+ */
+export const CalculatorLayout = ({
+    type,
+    form,
+    inputs = form.inputs,
+    result,
+    resultLabel,
+    noResultMessage,
+    defaultTitle,
+    children,
+}) => {
+    const { t } = useTranslation();
+    const showToast = useShowToast();
+    const isReopened = Boolean(useReopenedCalculation());
+    const value = result ? formatResult(result) : undefined;
+    const { requestSave, sheetProps } = useSaveCalculation({
+        type,
+        inputs,
+        result,
+        defaultTitle: defaultTitle ?? t(`tools.${type}`),
+        onSaved: () => form.resetInputs(form.inputs),
+    });
+
+    const handleSave = () => {
+        Keyboard.dismiss();
+        form.submit(() =>
+            result
+                ? requestSave()
+                : showToast({ message: noResultMessage ?? t('calculators.noResult'), tone: 'neutral' }),
+        );
+    };
+
+    return (
+        <ScreenLayout footer={<ResultBar label={resultLabel} value={value} onSave={handleSave} />}>
+            {children}
+            <SaveCalculationSheet subtitle={value && `${resultLabel}: ${value}`} {...sheetProps} />
+            {isReopened && <DiscardGuard isDirty={form.isDirty} />}
+        </ScreenLayout>
+    );
+};
