@@ -1,59 +1,96 @@
 import { addMonths } from 'date-fns/addMonths';
 import { BillingError, INACTIVE_STATUS, MONTHLY_PRODUCT_ID, YEARLY_PRODUCT_ID } from '../src/domain/billing';
 
-const SLOW_DELAY_MS = 3000;
-const INITIAL_STATE = { mode: 'ok', purchase: null, isPurchaseOnDevice: false };
+export const BILLING_MODES = ['ok', 'slow', 'offline', 'refused', 'cancelled', 'pending', 'unresponsive'];
 
-const PRODUCTS = [
-    { productId: YEARLY_PRODUCT_ID, period: 'year', displayPrice: '₺399,99', trialDayCount: 7 },
+const SLOW_DELAY_MS = 3000;
+const TRIAL_DAY_COUNT = 7;
+const INITIAL_STATE = { mode: 'ok', purchase: null, pendingProductId: null, isPurchaseOnDevice: false };
+
+const buildProducts = isTrialAvailable => [
+    {
+        productId: YEARLY_PRODUCT_ID,
+        period: 'year',
+        displayPrice: '₺399,99',
+        trialDayCount: isTrialAvailable ? TRIAL_DAY_COUNT : null,
+    },
     { productId: MONTHLY_PRODUCT_ID, period: 'month', displayPrice: '₺49,99', trialDayCount: null },
 ];
 
-/** A BillingService that keeps the store account's purchase in memory. `mode` is ok, slow, offline or refused. */
+/**
+ * A BillingService that keeps the store account's purchase in memory. A purchase lasts one period and never renews.
+ *
+ * Modes other than ok:
+ * - slow: every call resolves after 3 s.
+ * - offline: every call rejects.
+ * - unresponsive: every call waits until the mode changes, and then follows the new mode.
+ * - refused, cancelled: purchase and restore reject with that type.
+ * - pending: a purchase waits for approvePendingPurchase.
+ */
 export const createFakeBilling = ({ clock, initialState, onStateChange }) => {
     let state = { ...INITIAL_STATE, ...initialState };
     const listeners = new Set();
+    const blockedCalls = [];
 
     const updateState = changes => {
         state = { ...state, ...changes };
         onStateChange?.(state);
+        if (state.mode !== 'unresponsive') {
+            blockedCalls.splice(0).forEach(resumeCall => resumeCall());
+        }
     };
 
     const readStatus = () => {
-        const isActive =
-            state.isPurchaseOnDevice && state.purchase && clock.now() < new Date(state.purchase.expiresAt);
-        return isActive ? { active: true, ...state.purchase } : INACTIVE_STATUS;
+        const { purchase, pendingProductId, isPurchaseOnDevice } = state;
+        if (isPurchaseOnDevice && purchase && clock.now() < new Date(purchase.expiresAt)) {
+            return { active: true, ...purchase };
+        }
+        return pendingProductId ? { ...INACTIVE_STATUS, pending: true } : INACTIVE_STATUS;
     };
 
+    const notifyListeners = () => listeners.forEach(listener => listener(readStatus()));
+
     const contactStore = async () => {
+        if (state.mode === 'unresponsive') {
+            await new Promise(resolve => blockedCalls.push(resolve));
+        }
         if (state.mode === 'slow') {
             await new Promise(resolve => setTimeout(resolve, SLOW_DELAY_MS));
         }
         if (state.mode === 'offline') {
-            throw new BillingError('offline');
+            throw new BillingError('offline', 'FakeBilling mode is offline');
+        }
+    };
+
+    const openStoreSheet = async ({ onStoreSheetOpen } = {}) => {
+        await contactStore();
+        onStoreSheetOpen?.();
+        if (state.mode === 'refused' || state.mode === 'cancelled') {
+            throw new BillingError(state.mode, `FakeBilling mode is ${state.mode}`);
         }
     };
 
     const recordPurchase = productId => {
         const expiresAt = addMonths(clock.now(), productId === YEARLY_PRODUCT_ID ? 12 : 1).toISOString();
-        updateState({ purchase: { productId, expiresAt }, isPurchaseOnDevice: true });
+        updateState({ purchase: { productId, expiresAt }, pendingProductId: null, isPurchaseOnDevice: true });
         return readStatus();
     };
 
     return {
         getProducts: async () => {
             await contactStore();
-            return { ...readStatus(), products: PRODUCTS };
+            return { ...readStatus(), products: buildProducts(state.purchase === null) };
         },
-        purchase: async productId => {
-            await contactStore();
-            if (state.mode === 'refused') {
-                throw new BillingError('refused');
+        purchase: async (productId, callbacks) => {
+            await openStoreSheet(callbacks);
+            if (state.mode === 'pending') {
+                updateState({ pendingProductId: productId });
+                return readStatus();
             }
             return recordPurchase(productId);
         },
-        restore: async () => {
-            await contactStore();
+        restore: async callbacks => {
+            await openStoreSheet(callbacks);
             updateState({ isPurchaseOnDevice: true });
             return readStatus();
         },
@@ -73,11 +110,21 @@ export const createFakeBilling = ({ clock, initialState, onStateChange }) => {
         recordPurchase,
         reset: () => updateState(INITIAL_STATE),
         forgetPurchaseOnDevice: () => updateState({ isPurchaseOnDevice: false }),
+        approvePendingPurchase: () => {
+            if (state.pendingProductId) {
+                recordPurchase(state.pendingProductId);
+                notifyListeners();
+            }
+        },
+        declinePendingPurchase: () => {
+            updateState({ pendingProductId: null });
+            notifyListeners();
+        },
         expireSubscription: () => {
             updateState({
                 purchase: state.purchase && { ...state.purchase, expiresAt: clock.now().toISOString() },
             });
-            listeners.forEach(listener => listener(readStatus()));
+            notifyListeners();
         },
     };
 };

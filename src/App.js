@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/ToastHost';
 import { createQueryClient } from './config/queryClient';
+import { PremiumProvider } from './context/PremiumContext';
 import { ServicesContext } from './context/ServicesContext';
 import { SheetSlotProvider } from './context/SheetSlotContext';
 import { ToastProvider } from './context/ToastContext';
@@ -51,7 +52,9 @@ export const App = ({ services }) => {
             <InterfaceProviders theme={theme}>
                 <ErrorBoundary>
                     <StartupGate>
-                        <RootNavigator theme={theme.navigation} />
+                        <PremiumProvider>
+                            <RootNavigator theme={theme.navigation} />
+                        </PremiumProvider>
                     </StartupGate>
                 </ErrorBoundary>
             </InterfaceProviders>

@@ -3,7 +3,10 @@ export const YEARLY_PRODUCT_ID = 'premium_yearly';
 
 export const INACTIVE_STATUS = { active: false, productId: null, expiresAt: null };
 
-/** The error that every BillingService call rejects with. `type` is 'offline', 'cancelled' or 'refused'. */
+/**
+ * The error that every BillingService call rejects with. `type` is 'offline', 'cancelled' or 'refused'; the app's
+ * subscription client adds 'timeout'.
+ */
 export class BillingError extends Error {
     constructor(type, detail = 'no detail') {
         super(`Billing call failed with type ${type}: ${detail}`);
@@ -11,3 +14,9 @@ export class BillingError extends Error {
         this.type = type;
     }
 }
+
+export const getProductPeriod = productId => (productId === YEARLY_PRODUCT_ID ? 'year' : 'month');
+
+/** Returns the milliseconds from the Date `now` until the stored subscription expires, or 0 without one. */
+export const getRemainingPremiumMs = ({ premiumActive, premiumExpiresAt }, now) =>
+    premiumActive ? Math.max(0, new Date(premiumExpiresAt) - now) : 0;

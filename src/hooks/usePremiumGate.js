@@ -1,19 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import { ROUTES } from '../config/routes';
-import { useServices } from '../context/ServicesContext';
-import { useSettings } from '../context/SettingsContext';
+import { usePremium } from '../context/PremiumContext';
 
-export const useIsPremium = () => {
-    const { clock } = useServices();
-    const { premiumActive, premiumExpiresAt } = useSettings();
-    return premiumActive && clock.now() < new Date(premiumExpiresAt);
-};
+export const useIsPremium = () => usePremium().isPremium;
 
-/** Returns { isPremium, runWithPremium(feature, action) }. A locked feature opens the Paywall. */
+/**
+ * Returns { isPremium, runWithPremium(feature, action), openPaywall(feature) }; `feature` is a PREMIUM_FEATURES
+ * value. runWithPremium returns action() for a subscriber. Otherwise it opens the Paywall, which calls `action`
+ * once if premium becomes active before the user closes it. `action` must therefore not test isPremium itself.
+ */
 export const usePremiumGate = () => {
     const navigation = useNavigation();
-    const isPremium = useIsPremium();
-    const runWithPremium = (feature, action) =>
-        isPremium ? action() : navigation.navigate(ROUTES.PAYWALL, { feature });
-    return { isPremium, runWithPremium };
+    const { isPremium, attemptedAction } = usePremium();
+
+    return useMemo(() => {
+        const navigateToPaywall = (feature, action) => {
+            attemptedAction.current = action;
+            Keyboard.dismiss();
+            navigation.navigate(ROUTES.PAYWALL, { feature });
+        };
+        return {
+            isPremium,
+            runWithPremium: (feature, action) => (isPremium ? action() : navigateToPaywall(feature, action)),
+            openPaywall: feature => navigateToPaywall(feature, null),
+        };
+    }, [navigation, isPremium, attemptedAction]);
 };
