@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { AmountGroup } from '../../components/AmountGroup';
+import { AmountLine } from '../../components/AmountLine';
+import { ListSection } from '../../components/ListSection';
+import { SENIORITY_YEAR_COUNT } from '../../domain/leave/entitlement';
+import { translate } from '../../locales/i18n';
+import { formatDate } from '../../utils/dateFormat';
+import { formatDayCount } from './formatDayCount';
+
+export const describeEntitlementStart = ({ firstAnniversaryDate }) =>
+    firstAnniversaryDate
+        ? translate('leave.entitlement.fromDate', { date: formatDate(firstAnniversaryDate) })
+        : translate('leave.entitlement.fromFirstAnniversary');
+
+const describeSeniority = ({ isSenior, seniorityDate, completedYears }) => {
+    if (seniorityDate) {
+        return translate(isSenior ? 'leave.entitlement.roseOn' : 'leave.entitlement.risesOn', {
+            date: formatDate(seniorityDate),
+        });
+    }
+    return isSenior
+        ? null
+        : translate('leave.entitlement.risesAfter', { count: SENIORITY_YEAR_COUNT - completedYears });
+};
+
+export const EntitlementBreakdown = ({ entitlement }) => {
+    const { t } = useTranslation();
+    const { isFirstYear, completedYears, baseDayCount, disabilityDayCount, totalDayCount } = entitlement;
+    const hasDisability = disabilityDayCount > 0;
+
+    return (
+        <ListSection>
+            <AmountGroup>
+                <AmountLine
+                    emphasis={hasDisability ? 'normal' : 'strong'}
+                    label={
+                        isFirstYear
+                            ? describeEntitlementStart(entitlement)
+                            : t('leave.entitlement.completedYears', { count: completedYears })
+                    }
+                    detail={describeSeniority(entitlement)}
+                    value={formatDayCount(baseDayCount)}
+                />
+                {hasDisability && (
+                    <AmountLine
+                        label={t('leave.entitlement.disability')}
+                        detail={t('leave.entitlement.disabilityCaveat')}
+                        value={`+${formatDayCount(disabilityDayCount)}`}
+                    />
+                )}
+            </AmountGroup>
+            {hasDisability && (
+                <AmountGroup>
+                    <AmountLine
+                        emphasis="strong"
+                        label={t('leave.entitlement.total')}
+                        value={formatDayCount(totalDayCount)}
+                    />
+                </AmountGroup>
+            )}
+        </ListSection>
+    );
+};
