@@ -1,5 +1,5 @@
 import { sumBy } from '../../utils/collections';
-import { MINUTES_PER_DAY, countDaysBetween, toMinuteOfDay } from '../../utils/dates';
+import { MINUTES_PER_DAY, addDays, countDaysBetween, toMinuteOfDay } from '../../utils/dates';
 
 // Intervals count wall-clock minutes from the start of this date, so every day has 24 hours in any time zone.
 const ORIGIN_DATE = '2000-01-01';
@@ -14,6 +14,8 @@ export const sumShiftMinutes = entries => sumBy(entries, getShiftMinutes);
 
 /** Returns the position of 00:00 on `date` on the time axis of getShiftInterval. */
 export const getDayStartMinute = date => countDaysBetween(ORIGIN_DATE, date) * MINUTES_PER_DAY;
+
+export const getDateAtMinute = minute => addDays(ORIGIN_DATE, Math.floor(minute / MINUTES_PER_DAY));
 
 /** Returns the half-open interval { startMinute, endMinute } of an entry with { date, start, end }. */
 export const getShiftInterval = entry => {

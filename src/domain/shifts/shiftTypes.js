@@ -1,0 +1,30 @@
+import { foldTurkishText } from '../../utils/turkishText';
+
+/** The values of a type's countsAs. */
+export const SHIFT_CATEGORIES = ['duty', 'onCall', 'shift', 'schoolDuty', 'none'];
+
+const USUAL_CATEGORIES = { teacher: 'schoolDuty', health: 'duty', police: 'shift', admin: 'duty' };
+
+/** Gives each entry its `type`. */
+export const attachShiftTypes = (entries, types) => {
+    const typesById = new Map(types.map(type => [type.id, type]));
+    return entries.map(entry => ({ ...entry, type: typesById.get(entry.typeId) }));
+};
+
+/** Lists the types that are not archived, beginning with those that `profession` usually enters. */
+export const listSelectableTypes = (types, profession) => {
+    const activeTypes = types.filter(type => !type.isArchived);
+    const isUsual = type => type.countsAs === USUAL_CATEGORIES[profession];
+    return [...activeTypes.filter(isUsual), ...activeTypes.filter(type => !isUsual(type))];
+};
+
+/** A new entry needs a type, so the last active one cannot be archived. */
+export const canArchiveType = (type, types) => types.some(other => other.id !== type.id && !other.isArchived);
+
+export const isTypeNameTaken = ({ id, name }, types) =>
+    types.some(other => other.id !== id && foldTurkishText(other.name) === foldTurkishText(name));
+
+export const getNextSortIndex = types => Math.max(-1, ...types.map(type => type.sortIndex)) + 1;
+
+/** Returns the entry fields that choosing `type` fills in. */
+export const getTypeDefaults = type => ({ typeId: type.id, start: type.defaultStart, end: type.defaultEnd });
