@@ -28,7 +28,10 @@ export const classifyMinutes = intervals => {
             const dayStartMinute = getDayStartMinute(date);
             const holiday = getHoliday(date);
             for (const period of DAY_PERIODS) {
-                const sharedStart = Math.max(startMinute, dayStartMinute + period.startHour * MINUTES_PER_HOUR);
+                const sharedStart = Math.max(
+                    startMinute,
+                    dayStartMinute + period.startHour * MINUTES_PER_HOUR,
+                );
                 const sharedEnd = Math.min(endMinute, dayStartMinute + period.endHour * MINUTES_PER_HOUR);
                 minutesByClass[getHourClass(holiday, period)] += Math.max(0, sharedEnd - sharedStart);
             }

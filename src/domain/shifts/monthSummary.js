@@ -38,14 +38,14 @@ const getMissingPayReason = (coefficientSet, payable) => {
 };
 
 /**
- * `entries` are those of getSummaryDateRange(month), each with its `type`. In the result, `payable` is that of
- * calculatePayableHours, and `pay` is that of calculateDutyPay, or null for the reason in `missingPayReason`.
+ * `entries` are those of getSummaryDateRange(month), each with its `type`. In the result, `payable` comes from
+ * calculatePayableHours and `pay` from calculateDutyPay; both are null when there is a `missingPayReason`.
  */
 export const summarizeMonth = ({ month, entries, types, leaves, payProfile }) => {
     const monthEntries = filterByMonth(entries, month);
     const coefficientSet = getCoefficientSet(month);
-    const payable = calculatePayableHours({ month, entries, leaves, payProfile });
-    const missingPayReason = getMissingPayReason(coefficientSet, payable);
+    const payable =
+        coefficientSet && calculatePayableHours({ month, entries, leaves, payProfile }, coefficientSet);
 
     return {
         entryCount: monthEntries.length,
@@ -53,10 +53,9 @@ export const summarizeMonth = ({ month, entries, types, leaves, payProfile }) =>
         typeTotals: listTypeTotals(monthEntries, types),
         minutesByCountsAs: sumMinutesByCountsAs(monthEntries),
         titleGroup: payProfile.titleGroup,
-        coefficientSet,
         payable,
         hasPayableHours: payable !== null && Object.values(payable.hours).some(hours => hours > 0),
-        pay: missingPayReason ? null : calculateDutyPay({ ...payProfile, ...payable.hours }, coefficientSet),
-        missingPayReason,
+        pay: payable && calculateDutyPay({ ...payProfile, ...payable.hours }, coefficientSet),
+        missingPayReason: getMissingPayReason(coefficientSet, payable),
     };
 };

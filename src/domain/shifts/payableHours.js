@@ -10,7 +10,6 @@ import { getShiftInterval, sumShiftMinutes } from './shiftTime';
 
 const MIN_ON_CALL_STRETCH_MINUTES = 12 * MINUTES_PER_HOUR;
 const MAX_ASSUMED_DAYTIME_DUTY_MINUTES = 120 * MINUTES_PER_HOUR;
-const SCHOOL_DUTY_HOURS_PER_WEEK = 3;
 const WORK_CATEGORIES = { daytime: ['duty'], rotating: ['duty', 'shift'] };
 
 const filterByCategory = (entries, categories) =>
@@ -63,7 +62,7 @@ const countSchoolDutyWeeks = (entries, month) => {
  * Returns null while the work schedule has to be asked. Otherwise `hours` is the input of calculateDutyPay, and
  * the other fields explain why it differs from the entries' durations.
  */
-export const calculatePayableHours = ({ month, entries, leaves, payProfile }) => {
+export const calculatePayableHours = ({ month, entries, leaves, payProfile }, coefficientSet) => {
     const workSchedule = resolveWorkSchedule(entries, month, payProfile);
     if (workSchedule === null) {
         return null;
@@ -97,7 +96,7 @@ export const calculatePayableHours = ({ month, entries, leaves, payProfile }) =>
             nightHours: night / MINUTES_PER_HOUR,
             bayramDayHours: bayramDay / MINUTES_PER_HOUR,
             bayramNightHours: bayramNight / MINUTES_PER_HOUR,
-            schoolDutyHours: countSchoolDutyWeeks(entries, month) * SCHOOL_DUTY_HOURS_PER_WEEK,
+            schoolDutyHours: countSchoolDutyWeeks(entries, month) * coefficientSet.schoolDutyWeeklyHours,
         },
     };
 };

@@ -1,4 +1,5 @@
-import { foldTurkishText } from '../../utils/turkishText';
+import { toTurkishLowerCase } from '../../utils/turkishText';
+import { buildFieldError, createTextRule } from '../fieldRules';
 
 /** The values of a type's countsAs. */
 export const SHIFT_CATEGORIES = ['duty', 'onCall', 'shift', 'schoolDuty', 'none'];
@@ -18,11 +19,14 @@ export const listSelectableTypes = (types, profession) => {
     return [...activeTypes.filter(isUsual), ...activeTypes.filter(type => !isUsual(type))];
 };
 
-/** A new entry needs a type, so the last active one cannot be archived. */
-export const canArchiveType = (type, types) => types.some(other => other.id !== type.id && !other.isArchived);
+const readRequiredText = createTextRule({ isRequired: true });
 
-export const isTypeNameTaken = ({ id, name }, types) =>
-    types.some(other => other.id !== id && foldTurkishText(other.name) === foldTurkishText(name));
+/** The field rule of a type's name, which differs from the names of `otherTypes`. */
+export const createTypeNameRule = otherTypes => text => {
+    const name = toTurkishLowerCase(text.trim());
+    const isTaken = otherTypes.some(type => toTurkishLowerCase(type.name) === name);
+    return isTaken ? buildFieldError('calendar.types.nameTaken') : readRequiredText(text);
+};
 
 export const getNextSortIndex = types => Math.max(-1, ...types.map(type => type.sortIndex)) + 1;
 

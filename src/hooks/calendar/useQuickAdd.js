@@ -1,0 +1,66 @@
+import { useRef, useState } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import { getTypeDefaults } from '../../domain/shifts/shiftTypes';
+import { useDeleteShiftEntry, useSaveShiftEntry } from './useShiftMutations';
+
+/**
+ * Quick add is active while `typeId` is set. toggleDate adds an entry of that type, or removes the one that it
+ * added to that date; it never removes any other entry. Each call writes at once.
+ */
+export const useQuickAdd = types => {
+    const { createId } = useServices();
+    const saveEntry = useSaveShiftEntry();
+    const deleteEntry = useDeleteShiftEntry();
+    const [typeId, setTypeId] = useState(null);
+    const [addedEntries, setAddedEntries] = useState([]);
+    // Updated before each write, so a tap that arrives before the previous write ends already sees its effect.
+    const expectedEntries = useRef([]);
+
+    const trackEntry = entry => {
+        expectedEntries.current = [...expectedEntries.current, entry];
+    };
+
+    const untrackEntry = entry => {
+        expectedEntries.current = expectedEntries.current.filter(other => other !== entry);
+    };
+
+    const addEntry = async entry => {
+        trackEntry(entry);
+        const { isSuccess } = await saveEntry(entry);
+        if (!isSuccess) {
+            untrackEntry(entry);
+        }
+    };
+
+    const removeEntry = async entry => {
+        untrackEntry(entry);
+        const { isSuccess } = await deleteEntry(entry.id);
+        if (!isSuccess) {
+            trackEntry(entry);
+        }
+    };
+
+    const toggleDate = async date => {
+        const addedEntry = expectedEntries.current.find(
+            entry => entry.date === date && entry.typeId === typeId,
+        );
+        if (addedEntry) {
+            await removeEntry(addedEntry);
+        } else {
+            await addEntry({
+                id: createId(),
+                date,
+                ...getTypeDefaults(types.find(type => type.id === typeId)),
+            });
+        }
+        setAddedEntries(expectedEntries.current);
+    };
+
+    const finish = () => {
+        expectedEntries.current = [];
+        setAddedEntries([]);
+        setTypeId(null);
+    };
+
+    return { isActive: typeId !== null, typeId, addedEntries, selectType: setTypeId, toggleDate, finish };
+};

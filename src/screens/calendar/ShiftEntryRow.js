@@ -1,0 +1,16 @@
+import { ListRow } from '../../components/ListRow';
+import { ShiftTypeDot } from '../../components/shifts/ShiftTypeDot';
+import { getShiftMinutes } from '../../domain/shifts/shiftTime';
+import { formatMinutes } from '../../utils/numberFormat';
+import { formatTimeRange } from './shiftText';
+
+/** `entry` has its `type`. */
+export const ShiftEntryRow = ({ entry, onPress }) => (
+    <ListRow
+        leading={<ShiftTypeDot color={entry.type.color} size={12} />}
+        title={entry.type.name}
+        subtitle={[formatTimeRange(entry), entry.note].filter(Boolean).join('\n')}
+        value={formatMinutes(getShiftMinutes(entry))}
+        onPress={onPress}
+    />
+);

@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { DiscardGuard } from '../../../components/DiscardGuard';
+import { DateTimeField } from '../../../components/form/DateTimeField';
+import { TextField } from '../../../components/form/TextField';
+import { HeaderAction } from '../../../components/HeaderAction';
+import { ListRow } from '../../../components/ListRow';
+import { ListSection } from '../../../components/ListSection';
+import { QueryContent } from '../../../components/QueryContent';
+import { ScreenLayout } from '../../../components/ScreenLayout';
+import { ROUTES } from '../../../config/routes';
+import { useShowToast } from '../../../context/ToastContext';
+import { useShiftEntryForm } from '../../../hooks/calendar/useShiftEntryForm';
+import { useDeleteShiftEntry, useSaveShiftEntry } from '../../../hooks/calendar/useShiftMutations';
+import { useShiftTypes } from '../../../hooks/calendar/useShiftTypes';
+import { useHeaderTitle } from '../../../hooks/useHeaderTitle';
+import { formatDayDetail } from '../shiftText';
+import { OverlapAlert } from './OverlapAlert';
+import { ShiftTypeField } from './ShiftTypeField';
+import { TimeRangeFields } from './TimeRangeFields';
+
+const ShiftForm = ({ entry, date, types }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const showToast = useShowToast();
+    const saveEntry = useSaveShiftEntry();
+    const deleteEntry = useDeleteShiftEntry();
+    const discardGuard = useRef(null);
+    const form = useShiftEntryForm({ entry, date, types });
+
+    // An unchanged entry is not written, so it stays in its pattern run.
+    const saveAndLeave = leaveScreen =>
+        form.submit(async values => {
+            if (!entry || form.isDirty) {
+                const { isSuccess } = await saveEntry(values);
+                if (!isSuccess) {
+                    return;
+                }
+                showToast({ message: t('calendar.editor.saved') });
+            }
+            discardGuard.current?.allowLeaving();
+            leaveScreen(values);
+        });
+
+    const deleteAndLeave = async () => {
+        const { isSuccess } = await deleteEntry(entry.id);
+        if (isSuccess) {
+            const action = { label: t('actions.undo'), onPress: () => saveEntry(entry) };
+            showToast({ message: t('calendar.editor.deleted'), action });
+            discardGuard.current?.allowLeaving();
+            navigation.goBack();
+        }
+    };
+
+    const openSwap = values => {
+        const type = types.find(({ id }) => id === values.typeId);
+        navigation.replace(ROUTES.DUTY_SWAP, { entry: form.isDirty ? { ...values, type } : entry });
+    };
+
+    const footer = (
+        <Button label={t('actions.save')} onPress={() => saveAndLeave(() => navigation.goBack())} />
+    );
+
+    return (
+        <ScreenLayout footer={footer}>
+            <ShiftTypeField
+                types={form.selectableTypes}
+                typeId={form.inputs.typeId}
+                onSelect={form.selectType}
+            />
+            <OverlapAlert entry={form.inputs} />
+            <Card isPadded>
+                <DateTimeField
+                    label={t('calendar.editor.date')}
+                    hint={formatDayDetail(form.inputs.date)}
+                    {...form.getFieldProps('date')}
+                />
+                <TimeRangeFields
+                    startProps={form.getFieldProps('start')}
+                    endProps={form.getFieldProps('end')}
+                />
+                <TextField label={t('calendar.editor.note')} multiline {...form.getFieldProps('note')} />
+            </Card>
+            {entry && (
+                <ListSection>
+                    <ListRow
+                        icon="swap-horizontal"
+                        title={t('calendar.swap.title')}
+                        subtitle={t('calendar.swap.summary')}
+                        onPress={() => saveAndLeave(openSwap)}
+                    />
+                </ListSection>
+            )}
+            {entry && (
+                <HeaderAction icon="trash-can-outline" label={t('actions.delete')} onPress={deleteAndLeave} />
+            )}
+            <DiscardGuard ref={discardGuard} isDirty={form.isDirty} />
+        </ScreenLayout>
+    );
+};
+
+/** Route params: { entry } to edit it, or { date } to add one. */
+export const ShiftEditorScreen = ({ route: { params } }) => {
+    const { t } = useTranslation();
+    useHeaderTitle(t(params.entry ? 'calendar.editor.editTitle' : 'calendar.editor.addTitle'));
+    return (
+        <QueryContent query={useShiftTypes()}>
+            {types => <ShiftForm {...params} types={types} />}
+        </QueryContent>
+    );
+};

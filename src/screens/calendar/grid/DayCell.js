@@ -1,0 +1,92 @@
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { useShiftColors } from '../../../components/shifts/shiftColors';
+import { ShiftTypeDot } from '../../../components/shifts/ShiftTypeDot';
+import { getHoliday } from '../../../domain/holidays';
+import { getShiftMinutes } from '../../../domain/shifts/shiftTime';
+import { createThemedStyles } from '../../../theme/theme';
+import { fonts, radius } from '../../../theme/tokens';
+import { MINUTES_PER_HOUR, getDayOfMonth } from '../../../utils/dates';
+import { formatHoursInput } from '../../../utils/numberFormat';
+import { buildDayLabel, getDayCaption } from './dayText';
+
+const MAX_MARK_COUNT = 2;
+const NO_ENTRIES = [];
+
+const EntryMark = ({ entry }) => {
+    const styles = useStyles();
+    const { foreground } = useShiftColors()(entry.type.color);
+    return (
+        <View style={styles.mark}>
+            <ShiftTypeDot color={entry.type.color} size={6} />
+            <AppText variant="captionStrong" style={[styles.hours, { color: foreground }]} numberOfLines={1}>
+                {formatHoursInput(getShiftMinutes(entry) / MINUTES_PER_HOUR)}
+            </AppText>
+        </View>
+    );
+};
+
+// A plain Pressable, because Touchable would ignore a quick-add tap while the previous write is pending.
+export const DayCell = memo(({ date, entries = NO_ENTRIES, isToday, isOnLeave, onPress }) => {
+    const styles = useStyles();
+    const getShiftColors = useShiftColors();
+    const holiday = getHoliday(date);
+    const caption = getDayCaption({ entries, holiday, isOnLeave });
+    const shownEntries = entries.length > MAX_MARK_COUNT ? entries.slice(0, MAX_MARK_COUNT - 1) : entries;
+    const hiddenEntryCount = entries.length - shownEntries.length;
+    const tintStyle = entries.length > 0 && { backgroundColor: getShiftColors(entries[0].type.color).tint };
+
+    return (
+        <Pressable
+            role="button"
+            aria-label={buildDayLabel({ date, entries, holiday, isToday, isOnLeave })}
+            style={({ pressed }) => [styles.cell, tintStyle, pressed && styles.pressed]}
+            onPress={() => onPress(date)}
+        >
+            {isToday && <View style={styles.todayOutline} />}
+            <AppText variant="bodyMedium" color={holiday ? 'danger' : 'text'} style={isToday && styles.today}>
+                {getDayOfMonth(date)}
+            </AppText>
+            {shownEntries.map(entry => (
+                <EntryMark key={entry.id} entry={entry} />
+            ))}
+            {hiddenEntryCount > 0 && (
+                <AppText variant="captionStrong" color="textSecondary" style={styles.hours}>
+                    +{hiddenEntryCount}
+                </AppText>
+            )}
+            {caption && (
+                <AppText
+                    variant="captionStrong"
+                    color={caption.color}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    minimumFontScale={0.75}
+                    style={styles.caption}
+                >
+                    {caption.text}
+                </AppText>
+            )}
+        </Pressable>
+    );
+});
+
+const useStyles = createThemedStyles(colors => ({
+    cell: { flex: 1, minHeight: 54, alignItems: 'center', paddingVertical: 4, borderRadius: radius.md },
+    pressed: { backgroundColor: colors.pressed },
+    todayOutline: {
+        position: 'absolute',
+        top: 0,
+        right: 0,
+        bottom: 0,
+        left: 0,
+        borderWidth: 2,
+        borderColor: colors.accent,
+        borderRadius: radius.md,
+    },
+    today: { fontFamily: fonts.bold },
+    mark: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
+    hours: { flexShrink: 1, lineHeight: 14 },
+    caption: { maxWidth: '100%', fontSize: 9.5, lineHeight: 12, letterSpacing: -0.2 },
+}));

@@ -1,0 +1,93 @@
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { useToday } from '../../../context/TodayContext';
+import { WEEKDAYS, buildMonthGrid } from '../../../domain/shifts/monthGrid';
+import { findLeaveOnDate } from '../../../domain/shifts/requiredHours';
+import { createThemedStyles } from '../../../theme/theme';
+import { radius, spacing } from '../../../theme/tokens';
+import { formatShortWeekday } from '../../../utils/dateFormat';
+import { DayCell } from './DayCell';
+
+const WeekdayHeader = memo(() => {
+    const styles = useStyles();
+    return (
+        <View aria-hidden style={styles.header}>
+            {WEEKDAYS.map(weekday => (
+                <AppText
+                    key={weekday}
+                    variant="caption"
+                    color="textTertiary"
+                    isCentered
+                    style={styles.weekday}
+                >
+                    {formatShortWeekday(weekday)}
+                </AppText>
+            ))}
+        </View>
+    );
+});
+
+// The days of a leave share one band, which is closed only at the leave's two ends.
+const getLeaveStyles = (styles, leave, date) => [
+    styles.leave,
+    date === leave.startDate && styles.leaveStart,
+    date === leave.endDate && styles.leaveEnd,
+];
+
+export const MonthGrid = memo(({ month, entriesByDate, leaves, onPressDate }) => {
+    const styles = useStyles();
+    const today = useToday();
+    const weeks = useMemo(() => buildMonthGrid(month), [month]);
+
+    const renderDay = (date, weekdayIndex) => {
+        const leave = date && findLeaveOnDate(leaves, date);
+        return (
+            <View key={weekdayIndex} style={styles.day}>
+                {leave && <View style={getLeaveStyles(styles, leave, date)} />}
+                {date && (
+                    <DayCell
+                        date={date}
+                        entries={entriesByDate[date]}
+                        isToday={date === today}
+                        isOnLeave={Boolean(leave)}
+                        onPress={onPressDate}
+                    />
+                )}
+            </View>
+        );
+    };
+
+    // Rows and cells are keyed by position, so a month change updates them instead of mounting new ones.
+    return (
+        <View style={styles.grid}>
+            <WeekdayHeader />
+            {weeks.map((dates, weekIndex) => (
+                <View key={weekIndex} style={styles.week}>
+                    {dates.map(renderDay)}
+                </View>
+            ))}
+        </View>
+    );
+});
+
+const useStyles = createThemedStyles(colors => ({
+    grid: { paddingHorizontal: 2, paddingBottom: spacing.xs },
+    header: { flexDirection: 'row', paddingTop: spacing.sm, paddingBottom: spacing.xs },
+    weekday: { flex: 1 },
+    week: { flexDirection: 'row' },
+    day: { flex: 1, paddingHorizontal: 0.5, paddingVertical: 1 },
+    leave: {
+        position: 'absolute',
+        top: 1,
+        right: 0,
+        bottom: 1,
+        left: 0,
+        backgroundColor: colors.successTint,
+        borderColor: colors.success,
+        borderTopWidth: 1,
+        borderBottomWidth: 1,
+    },
+    leaveStart: { borderLeftWidth: 1, borderTopLeftRadius: radius.md, borderBottomLeftRadius: radius.md },
+    leaveEnd: { borderRightWidth: 1, borderTopRightRadius: radius.md, borderBottomRightRadius: radius.md },
+}));
