@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { getDraftInputs } from '../../domain/petitions/drafts';
+import { getTemplate } from '../../domain/petitions/templates';
+import { spacing } from '../../theme/tokens';
+import { formatDate } from '../../utils/dateFormat';
+import { toDateString } from '../../utils/dates';
+import { LockableRow } from './LockableRow';
+
+/** Returns the draft's first date with its label, which tells drafts of one template apart, or null. */
+const describeFirstDate = (template, inputs) => {
+    const field = template.fields.find(
+        ({ key, type, section }) => section === 'request' && type === 'date' && inputs[key],
+    );
+    return field ? `${field.label}: ${formatDate(inputs[field.key])}` : null;
+};
+
+export const DraftRow = ({ draft, isLocked, onOpen, onDelete }) => {
+    const { t } = useTranslation();
+    const template = getTemplate(draft.templateId);
+    const details = [
+        describeFirstDate(template, getDraftInputs(draft)),
+        t('petitions.drafts.updated', { date: formatDate(toDateString(new Date(draft.updatedAt))) }),
+    ];
+    return (
+        <View style={styles.row}>
+            <View style={styles.summary}>
+                <LockableRow
+                    icon={isLocked ? 'lock-outline' : template.icon}
+                    title={template.shortTitle}
+                    subtitle={details.filter(Boolean).join('\n')}
+                    isLocked={isLocked}
+                    trailingIcon={null}
+                    onPress={onOpen}
+                />
+            </View>
+            <IconButton
+                icon="trash-can-outline"
+                size={22}
+                color="textTertiary"
+                label={t('petitions.drafts.delete', { title: template.shortTitle })}
+                onPress={onDelete}
+            />
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+    summary: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { useSettings } from '../../context/SettingsContext';
+import { findProfileChanges } from '../../domain/petitions/inputs';
+import { PetitionField } from './PetitionField';
+import { SaveToProfileOffer } from './SaveToProfileOffer';
+import { TemplateNote } from './TemplateNote';
+
+export const PetitionFields = ({ template, form }) => {
+    const { t } = useTranslation();
+    const profileChanges = findProfileChanges(template, form.values, useSettings());
+
+    const renderFields = section =>
+        template.fields
+            .filter(field => field.section === section)
+            .map(field => <PetitionField key={field.key} {...form.getFieldProps(field)} />);
+
+    return (
+        <>
+            <TemplateNote template={template} />
+            <Section title={t('petitions.sections.request')}>
+                <Card isPadded>{renderFields('request')}</Card>
+            </Section>
+            <Section title={t('petitions.sections.petitioner')} note={t('petitions.nationalIdNote')}>
+                <Card isPadded>
+                    {renderFields('petitioner')}
+                    {Object.keys(profileChanges).length > 0 && (
+                        <SaveToProfileOffer changes={profileChanges} />
+                    )}
+                </Card>
+            </Section>
+            <Section title={t('petitions.sections.document')}>
+                <Card isPadded>{renderFields('document')}</Card>
+            </Section>
+        </>
+    );
+};
