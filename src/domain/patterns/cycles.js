@@ -57,12 +57,6 @@ export const buildPresetCycle = (patternKey, startTime) =>
         return { typeId: getSeededType(start, day.hours).id, start, end };
     });
 
-export const buildDefaultShift = type => ({
-    typeId: type.id,
-    start: type.defaultStart,
-    end: type.defaultEnd,
-});
-
 /** Returns the index of the first day whose shift overlaps that of the next day in the cycle, or -1. */
 export const findOverlappingDayIndex = cycle =>
     cycle.findIndex((day, index) => {

@@ -1,4 +1,5 @@
 import { addDays, addMonthsToDate, countDaysBetween, listDates } from '../../utils/dates';
+import { findLeaveOnDate } from '../shifts/requiredHours';
 
 export const MAX_RANGE_DAY_COUNT = 366;
 
@@ -29,7 +30,7 @@ export const findRangeError = range => {
  */
 export const planPatternDays = ({ cycle, startIndex = 0, startDate, endDate }, leaves = []) =>
     listDates(startDate, endDate).map((date, dayIndex) => {
-        const isOnLeave = leaves.some(leave => leave.startDate <= date && date <= leave.endDate);
+        const isOnLeave = Boolean(findLeaveOnDate(leaves, date));
         return { date, isOnLeave, shift: isOnLeave ? null : cycle[(startIndex + dayIndex) % cycle.length] };
     });
 

@@ -10,13 +10,11 @@ import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { ShiftTypeDot } from '../../../components/shifts/ShiftTypeDot';
 import { Tag } from '../../../components/Tag';
-import {
-    MAX_CYCLE_DAY_COUNT,
-    buildDefaultShift,
-    findOverlappingDayIndex,
-} from '../../../domain/patterns/cycles';
+import { MAX_CYCLE_DAY_COUNT, findOverlappingDayIndex } from '../../../domain/patterns/cycles';
+import { getTypeDefaults } from '../../../domain/shifts/shiftTypes';
+import { formatTimeRange } from '../shiftText';
 import { CycleDaySheet } from './CycleDaySheet';
-import { formatDayName, formatShiftTimes } from './cycleLabels';
+import { formatDayName } from './cycleLabels';
 
 /** Builds the user's own cycle. The chips are above the list, so they stay in place while the list grows. */
 export const CustomCycleSection = ({ form, types }) => {
@@ -55,10 +53,7 @@ export const CustomCycleSection = ({ form, types }) => {
                             {types
                                 .filter(type => !type.isArchived)
                                 .map(type =>
-                                    renderAddChip(
-                                        buildDefaultShift(type),
-                                        <ShiftTypeDot color={type.color} />,
-                                    ),
+                                    renderAddChip(getTypeDefaults(type), <ShiftTypeDot color={type.color} />),
                                 )}
                             {renderAddChip(null, <Icon name="coffee-outline" size={16} />)}
                         </ChipGroup>
@@ -88,7 +83,7 @@ export const CustomCycleSection = ({ form, types }) => {
                                 />
                             }
                             title={formatDayName(types, day)}
-                            subtitle={day && formatShiftTimes(day)}
+                            subtitle={day && formatTimeRange(day)}
                             onPress={() => editDay(index)}
                         />
                     ))}

@@ -6,9 +6,8 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { DateTimeField } from '../../../components/form/DateTimeField';
 import { SelectField } from '../../../components/form/SelectField';
 import { Icon } from '../../../components/Icon';
-import { buildDefaultShift } from '../../../domain/patterns/cycles';
-import { getShiftMinutes, isOvernightShift } from '../../../domain/shifts/shiftTime';
-import { formatMinutes } from '../../../utils/numberFormat';
+import { getTypeDefaults } from '../../../domain/shifts/shiftTypes';
+import { formatShiftDuration } from '../shiftText';
 import { buildTypeOptions } from './cycleLabels';
 
 const REST_DAY_VALUE = 'rest';
@@ -29,7 +28,7 @@ export const CycleDaySheet = ({ isVisible, cycle, dayIndex, types, onChange, onC
     const setType = typeId => {
         const type = types.find(({ id }) => id === typeId);
         if (typeId !== day?.typeId) {
-            setDay(type ? buildDefaultShift(type) : null);
+            setDay(type ? getTypeDefaults(type) : null);
         }
     };
 
@@ -79,12 +78,7 @@ export const CycleDaySheet = ({ isVisible, cycle, dayIndex, types, onChange, onC
                         mode="time"
                         label={t('patterns.custom.endTime')}
                         value={day.end}
-                        hint={t(
-                            isOvernightShift(day) ? 'patterns.custom.overnight' : 'patterns.custom.sameDay',
-                            {
-                                hours: formatMinutes(getShiftMinutes(day)),
-                            },
-                        )}
+                        hint={formatShiftDuration(day)}
                         onChange={end => setDay({ ...day, end })}
                     />
                 </>

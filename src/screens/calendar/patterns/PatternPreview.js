@@ -4,7 +4,8 @@ import { InlineAlert } from '../../../components/InlineAlert';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { Section } from '../../../components/Section';
 import { formatDayAndMonth } from '../../../utils/dateFormat';
-import { formatDayName, formatShiftTimes } from './cycleLabels';
+import { formatTimeRange } from '../shiftText';
+import { formatDayName } from './cycleLabels';
 import { PreviewGrid } from './PreviewGrid';
 
 const PREVIEW_DAY_COUNT = 14;
@@ -20,7 +21,7 @@ export const PatternPreview = ({ form, plannedDays, types }) => {
     const startOptions = cycle.map((day, index) => ({
         value: index,
         label: `${t('patterns.cycleDay', { dayNumber: index + 1 })} · ${formatDayName(types, day)}`,
-        description: day && formatShiftTimes(day),
+        description: day && formatTimeRange(day),
     }));
 
     return (
@@ -35,7 +36,7 @@ export const PatternPreview = ({ form, plannedDays, types }) => {
             <PreviewGrid days={shownDays} types={types} />
             {leaveDayCount > 0 && (
                 <InlineAlert
-                    tone="accent"
+                    tone="success"
                     icon="beach"
                     message={t('patterns.preview.leaveNotice', { count: leaveDayCount })}
                 />

@@ -3,7 +3,8 @@ import { Card } from '../../../components/Card';
 import { SelectField } from '../../../components/form/SelectField';
 import { Section } from '../../../components/Section';
 import { listDistinctShifts } from '../../../domain/patterns/cycles';
-import { buildTypeOptions, formatShiftTimes } from './cycleLabels';
+import { formatTimeRange } from '../shiftText';
+import { buildTypeOptions } from './cycleLabels';
 
 export const PresetTypesSection = ({ form, types }) => {
     const { t } = useTranslation();
@@ -14,7 +15,7 @@ export const PresetTypesSection = ({ form, types }) => {
                 {listDistinctShifts(form.pattern.cycle).map((shift, shiftIndex) => (
                     <SelectField
                         key={shift.start}
-                        label={t('patterns.presetShift', { times: formatShiftTimes(shift) })}
+                        label={t('patterns.presetShift', { times: formatTimeRange(shift) })}
                         options={options}
                         value={shift.typeId}
                         onChange={typeId => form.setPresetType(shiftIndex, typeId)}

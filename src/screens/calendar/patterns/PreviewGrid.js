@@ -7,7 +7,8 @@ import { ShiftTypeDot } from '../../../components/shifts/ShiftTypeDot';
 import { radius, spacing } from '../../../theme/tokens';
 import { formatDayWithWeekday, formatShortWeekday } from '../../../utils/dateFormat';
 import { getDayOfMonth, getWeekday } from '../../../utils/dates';
-import { findShiftType, formatDayName, formatShiftTimes } from './cycleLabels';
+import { formatTimeRange } from '../shiftText';
+import { findShiftType, formatDayName } from './cycleLabels';
 
 const COLUMN_COUNT = 7;
 
@@ -15,8 +16,8 @@ const DayCell = ({ day: { date, shift, isOnLeave }, types }) => {
     const { t } = useTranslation();
     const getShiftColors = useShiftColors();
     const colors = shift && getShiftColors(findShiftType(types, shift).color);
-    const dayName = isOnLeave ? t('patterns.preview.leave') : formatDayName(types, shift);
-    const label = [formatDayWithWeekday(date), dayName, shift && formatShiftTimes(shift)].filter(Boolean);
+    const dayName = isOnLeave ? t('calendar.day.leave') : formatDayName(types, shift);
+    const label = [formatDayWithWeekday(date), dayName, shift && formatTimeRange(shift)].filter(Boolean);
 
     return (
         <View accessible role="img" aria-label={label.join(', ')} style={styles.column}>
@@ -34,7 +35,7 @@ const DayCell = ({ day: { date, shift, isOnLeave }, types }) => {
                     </AppText>
                 )}
                 {isOnLeave && (
-                    <AppText variant="captionStrong" color="accent" style={styles.detail}>
+                    <AppText variant="captionStrong" color="success" style={styles.detail}>
                         {dayName}
                     </AppText>
                 )}

@@ -3,8 +3,6 @@ import { translate } from '../../../locales/i18n';
 
 export const findShiftType = (types, shift) => types.find(type => type.id === shift.typeId);
 
-export const formatShiftTimes = ({ start, end }) => `${start}–${end}`;
-
 /** Returns the name of the type of a cycle's day, or the name of a rest day. */
 export const formatDayName = (types, day) =>
     day ? findShiftType(types, day).name : translate('patterns.restDay');
