@@ -27,7 +27,7 @@ export const buildCalendarPdf = ({ shiftMonth, profile, today, isPayShown }) => 
 <body>
 ${renderHeader(month, profile)}
 ${renderGrid(shiftMonth, legend)}
-${renderSummary(summary, legend, isPayShown)}
+${renderSummary(shiftMonth, legend, isPayShown)}
 <footer class="muted">${translate('calendarPdf.footer', { date: formatDate(today) })}</footer>
 </body>
 </html>`;

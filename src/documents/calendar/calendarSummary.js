@@ -1,3 +1,4 @@
+import { getCoefficientSet } from '../../domain/coefficients';
 import { isReferenceValue, listDutyValueGroups } from '../../domain/pay/dutyPay';
 import { translate } from '../../locales/i18n';
 import { escapeHtml } from '../../utils/html';
@@ -25,10 +26,10 @@ const renderHoursSection = (summary, legend) => `<section>
 const renderPayRow = (labelKey, value, className = '') =>
     `<div class="row line ${className}"><span class="text">${translate(`calendarPdf.pay.${labelKey}`)}</span><span>${value}</span></div>`;
 
-const renderPaySection = ({ pay, payable, titleGroup, coefficientSet }) => {
+const renderPaySection = (month, { pay, payable, titleGroup }) => {
     const isReference = isReferenceValue(titleGroup);
     const isOutdated = listDutyValueGroups({ titleGroup, ...payable.hours }).some(
-        group => coefficientSet.periods[group].isOutdated,
+        group => getCoefficientSet(month).periods[group].isOutdated,
     );
     const hourRows = PAID_HOUR_FIELDS.filter(field => payable.hours[field] > 0).map(field =>
         renderPayRow(field, formatHours(payable.hours[field])),
@@ -49,7 +50,7 @@ const renderPaySection = ({ pay, payable, titleGroup, coefficientSet }) => {
 };
 
 /** Renders the legend with the hours of each type and, with isPayShown, the month's pay estimate beside it. */
-export const renderSummary = (summary, legend, isPayShown) => `<div class="summary">
+export const renderSummary = ({ month, summary }, legend, isPayShown) => `<div class="summary">
     ${renderHoursSection(summary, legend)}
-    ${isPayShown && summary.pay ? renderPaySection(summary) : ''}
+    ${isPayShown && summary.pay ? renderPaySection(month, summary) : ''}
 </div>`;
