@@ -1,0 +1,45 @@
+import Big from 'big.js';
+import Papa from 'papaparse';
+import { getSignedKurus } from '../domain/salary/salaryItems';
+import { translate } from '../locales/i18n';
+import { formatMonthName } from '../utils/dateFormat';
+import { getYear } from '../utils/dates';
+import { KURUS_PER_LIRA } from '../utils/numberFormat';
+
+const COLUMNS = ['year', 'month', 'net', 'isRaiseMonth', 'kind', 'label', 'amount'];
+const LINE_BREAK = '\r\n';
+
+// Text that a spreadsheet would run as a formula, or convert to a number or a date.
+const NON_TEXT_PATTERN = /^[=+\-@\t\r]|^[\d\s.,:/%-]+$/;
+
+// papaparse escapes string cells only. An amount is an object, so '-1500,00' stays a number.
+const buildAmountCell = kurus => ({
+    toString: () => Big(kurus).div(KURUS_PER_LIRA).toFixed(2).replace('.', ','),
+});
+
+// The net and the items have separate columns, so the sum of either column counts nothing twice.
+const buildMonthRows = ({ month, netKurus, isRaiseMonth, items }) => {
+    const period = { year: getYear(month), month: formatMonthName(month) };
+    const monthRow = {
+        ...period,
+        net: buildAmountCell(netKurus),
+        isRaiseMonth: translate(isRaiseMonth ? 'salary.csv.yes' : 'salary.csv.no'),
+    };
+    const itemRows = items.map(({ kind, label, amountKurus }) => ({
+        ...period,
+        kind: translate(`salary.kinds.${kind}`),
+        label,
+        amount: buildAmountCell(getSignedKurus(kind, amountKurus)),
+    }));
+    return [monthRow, ...itemRows];
+};
+
+/** Returns CSV text for a spreadsheet with Turkish settings. Each of `salaryMonths` has its `items`. */
+export const buildSalaryCsv = salaryMonths => {
+    const table = {
+        fields: COLUMNS.map(column => translate(`salary.csv.columns.${column}`)),
+        data: salaryMonths.flatMap(buildMonthRows).map(row => COLUMNS.map(column => row[column])),
+    };
+    const text = Papa.unparse(table, { delimiter: ';', newline: LINE_BREAK, escapeFormulae: NON_TEXT_PATTERN });
+    return `${Papa.BYTE_ORDER_MARK}${text}${LINE_BREAK}`;
+};

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { useShowToast } from '../../context/ToastContext';
+import { useDeleteSalaryMonth } from '../../hooks/salary/useSalaryMutations';
+import { formatMonth } from '../../utils/dateFormat';
+
+/** Asks, deletes the month, calls onDeleted and returns to the tabs. */
+export const DeleteMonthButton = ({ salaryMonth, onDeleted }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const deleteSalaryMonth = useDeleteSalaryMonth();
+    const showToast = useShowToast();
+    const [step, setStep] = useState('idle');
+    const month = formatMonth(salaryMonth.month);
+
+    // Deleting unmounts the sheet, so it waits until the sheet has closed.
+    const deleteIfConfirmed = async () => {
+        if (step !== 'confirmed') {
+            return;
+        }
+        const { isSuccess } = await deleteSalaryMonth(salaryMonth.id);
+        if (isSuccess) {
+            showToast({ message: t('salary.delete.done', { month }) });
+            onDeleted?.();
+            navigation.popToTop();
+        }
+    };
+
+    return (
+        <>
+            <Button
+                variant="dangerOutline"
+                icon="trash-can-outline"
+                label={t('salary.delete.action')}
+                onPress={() => setStep('asking')}
+            />
+            <ConfirmSheet
+                isVisible={step === 'asking'}
+                isDestructive
+                title={t('salary.delete.title', { month })}
+                message={t('salary.delete.message')}
+                confirmLabel={t('actions.delete')}
+                onConfirm={() => setStep('confirmed')}
+                onCancel={() => setStep('idle')}
+                onClosed={deleteIfConfirmed}
+            />
+        </>
+    );
+};

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/ListRow';
+import { ListSection } from '../../../components/ListSection';
+import { useSalaryItems } from '../../../hooks/salary/useSalaryHistory';
+import { formatMonth } from '../../../utils/dateFormat';
+import { AddItemRow } from './AddItemRow';
+import { ItemFields } from './ItemFields';
+
+/** The form's items. While there are none, it offers those of previousRecord, the latest earlier month. */
+export const ItemsEditor = ({ form, previousRecord }) => {
+    const { t } = useTranslation();
+    const { data: previousItems = [] } = useSalaryItems(previousRecord);
+    const { itemRows } = form;
+
+    return (
+        <ListSection
+            title={t('salary.items')}
+            note={t('salary.editor.itemsNote')}
+        >
+            {itemRows.map((row, index) => (
+                <ItemFields key={row.id} {...row} number={index + 1} amountField={form.getAmountField(row.id)} labelField={form.getLabelField(row.id)} onKindChange={form.setItemKind} onRemove={form.removeItem} />
+            ))}
+            {itemRows.length === 0 && previousItems.length > 0 && (
+                <ListRow
+                    icon="content-copy"
+                    color="accent"
+                    title={t('salary.editor.copyItems')}
+                    subtitle={`${formatMonth(previousRecord.month)} · ${t('salary.itemCount', { count: previousItems.length })}`}
+                    trailingIcon={null}
+                    onPress={() => form.addItems(previousItems)}
+                />
+            )}
+            <AddItemRow itemCount={itemRows.length} onAdd={kind => form.addItems([{ kind }])} />
+        </ListSection>
+    );
+};

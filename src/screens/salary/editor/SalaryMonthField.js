@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { PickerField } from '../../../components/form/PickerField';
+import { InlineAlert } from '../../../components/InlineAlert';
+import { MonthPickerSheet } from '../../../components/MonthPickerSheet';
+import { useShowToast } from '../../../context/ToastContext';
+import { formatMonth } from '../../../utils/dateFormat';
+
+/**
+ * Chooses the record's month. Choosing the month of one of otherRecords opens that record, after asking if the
+ * form has edits. storedMonth is the month under which the record is stored, if it is.
+ */
+export const SalaryMonthField = ({ form, storedMonth, otherRecords }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const showToast = useShowToast();
+    const [openSheet, setOpenSheet] = useState(null);
+    const [chosenRecord, setChosenRecord] = useState(null);
+    const [isOpeningConfirmed, setIsOpeningConfirmed] = useState(false);
+
+    const selectMonth = month => {
+        const record = otherRecords.find(candidate => candidate.month === month);
+        if (!record) {
+            form.setMonth(month);
+            return;
+        }
+        setChosenRecord(record);
+        if (form.hasEdits) {
+            setOpenSheet('confirm');
+        } else {
+            setIsOpeningConfirmed(true);
+        }
+    };
+
+    const confirmOpening = () => {
+        setOpenSheet(null);
+        setIsOpeningConfirmed(true);
+    };
+
+    // Opening another record unmounts the sheets, so it waits until they have closed.
+    const openRecordIfConfirmed = () => {
+        if (isOpeningConfirmed) {
+            navigation.setParams({ monthId: chosenRecord.id });
+            showToast({
+                message: t('salary.editor.existingTitle', { month: formatMonth(chosenRecord.month) }),
+                tone: 'neutral',
+            });
+        }
+    };
+
+    return (
+        <>
+            <PickerField
+                label={t('salary.editor.month')}
+                text={formatMonth(form.month)}
+                icon="calendar-blank-outline"
+                onPress={() => setOpenSheet('picker')}
+            />
+            {Boolean(storedMonth) && storedMonth !== form.month && (
+                <InlineAlert
+                    message={t('salary.editor.moveNotice', {
+                        storedMonth: formatMonth(storedMonth),
+                        month: formatMonth(form.month),
+                    })}
+                />
+            )}
+            <MonthPickerSheet
+                isVisible={openSheet === 'picker'}
+                month={form.month}
+                onSelect={selectMonth}
+                onClose={() => setOpenSheet(null)}
+                onClosed={openRecordIfConfirmed}
+            />
+            {chosenRecord && (
+                <ConfirmSheet
+                    isVisible={openSheet === 'confirm'}
+                    title={t('salary.editor.existingTitle', { month: formatMonth(chosenRecord.month) })}
+                    message={t('salary.editor.existingMessage')}
+                    confirmLabel={t('salary.editor.openExisting')}
+                    cancelLabel={t('discard.cancel')}
+                    onConfirm={confirmOpening}
+                    onCancel={() => setOpenSheet(null)}
+                    onClosed={openRecordIfConfirmed}
+                />
+            )}
+        </>
+    );
+};
