@@ -40,6 +40,10 @@ export const buildSalaryCsv = salaryMonths => {
         fields: COLUMNS.map(column => translate(`salary.csv.columns.${column}`)),
         data: salaryMonths.flatMap(buildMonthRows).map(row => COLUMNS.map(column => row[column])),
     };
-    const text = Papa.unparse(table, { delimiter: ';', newline: LINE_BREAK, escapeFormulae: NON_TEXT_PATTERN });
+    const text = Papa.unparse(table, {
+        delimiter: ';',
+        newline: LINE_BREAK,
+        escapeFormulae: NON_TEXT_PATTERN,
+    });
     return `${Papa.BYTE_ORDER_MARK}${text}${LINE_BREAK}`;
 };

@@ -49,7 +49,10 @@ export const listAxisTicks = points => {
             const firstStep = Math.floor(startKurus / stepKurus);
             const sectionCount = Math.ceil(endKurus / stepKurus) - firstStep;
             if (sectionCount <= MAX_SECTION_COUNT) {
-                return Array.from({ length: sectionCount + 1 }, (_, index) => (firstStep + index) * stepKurus);
+                return Array.from(
+                    { length: sectionCount + 1 },
+                    (_, index) => (firstStep + index) * stepKurus,
+                );
             }
         }
     }

@@ -51,9 +51,6 @@ export const getRaiseChange = (history, index) => {
 
 export const isUsualRaiseMonth = month => USUAL_RAISE_MONTH_NUMBERS.includes(getMonthNumber(month));
 
-/** Duty is paid in arrears, so a payslip usually holds the previous month's duties. */
-export const getDefaultDutyMonth = month => addMonths(month, -1);
-
 /** Returns the month after the newest record, or currentMonth when there is no record. */
 export const getNextMissingMonth = (history, currentMonth) =>
     history.length === 0 ? currentMonth : addMonths(history[0].month, 1);

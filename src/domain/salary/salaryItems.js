@@ -7,7 +7,8 @@ export const MAX_SALARY_ITEM_COUNT = 50;
 /** Returns an amount's effect on the net. Deductions are stored as positive amounts and lower it. */
 export const getSignedKurus = (kind, amountKurus) => (kind === 'deduction' ? 0 - amountKurus : amountKurus);
 
-export const sumItemsOfKind = (items, kind) => sumBy(items, item => (item.kind === kind ? item.amountKurus : 0));
+export const sumItemsOfKind = (items, kind) =>
+    sumBy(items, item => (item.kind === kind ? item.amountKurus : 0));
 
 /** Returns [{ kind, items, totalKurus }] for the kinds that occur in `items`. */
 export const groupItemsByKind = items => {

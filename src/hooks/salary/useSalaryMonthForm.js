@@ -1,7 +1,8 @@
 import { useCallback, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { createMoneyRule, createTextRule } from '../../domain/fieldRules';
-import { getDefaultDutyMonth, isUsualRaiseMonth } from '../../domain/salary/salaryHistory';
+import { getDefaultDutyMonth } from '../../domain/salary/dutyEstimate';
+import { isUsualRaiseMonth } from '../../domain/salary/salaryHistory';
 import { formatMoneyInput } from '../../utils/numberFormat';
 import { useForm } from '../useForm';
 
@@ -103,7 +104,8 @@ export const useSalaryMonthForm = ({ storedMonth, storedItems, defaultMonth }) =
         },
         removeItem: useCallback(itemId => setItemRows(rows => rows.filter(row => row.id !== itemId)), []),
         setItemKind: useCallback(
-            (itemId, kind) => setItemRows(rows => rows.map(row => (row.id === itemId ? { ...row, kind } : row))),
+            (itemId, kind) =>
+                setItemRows(rows => rows.map(row => (row.id === itemId ? { ...row, kind } : row))),
             [],
         ),
 

@@ -11,11 +11,16 @@ const describeChange = (t, change) => {
         return { text: t('salary.change.firstRecord'), color: 'textSecondary' };
     }
     if (change.isLocked) {
-        return { text: t('salary.change.lockedBase', { month: formatMonth(change.baseMonth) }), color: 'textSecondary' };
+        return {
+            text: t('salary.change.lockedBase', { month: formatMonth(change.baseMonth) }),
+            color: 'textSecondary',
+        };
     }
     const base = change.raiseMonth ? t('salary.change.fromBeforeRaise') : formatChangeBase(change);
     const text =
-        change.amountKurus === 0 ? t('salary.change.noneFromBase', { base }) : `${base} ${formatSalaryChange(change)}`;
+        change.amountKurus === 0
+            ? t('salary.change.noneFromBase', { base })
+            : `${base} ${formatSalaryChange(change)}`;
     return { text, color: getChangeColor(change) };
 };
 

@@ -21,7 +21,10 @@ export const SalaryMonthList = ({ history, addAction }) => {
 
     const renderYear = ({ section }) => (
         <View style={styles.year}>
-            <SectionHeader title={section.key} action={section.key === sections[0].key ? addAction : undefined} />
+            <SectionHeader
+                title={section.key}
+                action={section.key === sections[0].key ? addAction : undefined}
+            />
         </View>
     );
 

@@ -29,7 +29,10 @@ export const SalaryMonthRow = memo(({ history, index }) => {
         change?.hasGap && formatChangeBase(change),
     ];
     const changeProps = change &&
-        !change.isLocked && { valueDetail: formatSalaryChange(change), valueDetailColor: getChangeColor(change) };
+        !change.isLocked && {
+            valueDetail: formatSalaryChange(change),
+            valueDetailColor: getChangeColor(change),
+        };
 
     return (
         <ListRow

@@ -14,7 +14,8 @@ export const SalaryOverview = memo(({ history }) => {
     const raiseChange = getRaiseChange(history, index);
     const hasRaiseFigures = raiseChange && !raiseChange.isLocked;
 
-    const selectMonth = month => setSelection({ history, index: history.findIndex(record => record.month === month) });
+    const selectMonth = month =>
+        setSelection({ history, index: history.findIndex(record => record.month === month) });
 
     return (
         <Card isPadded>

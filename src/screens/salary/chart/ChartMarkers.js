@@ -18,7 +18,14 @@ export const ChartMarkers = ({ points, layout, selectedIndex }) => {
     const renderMarker = ({ month, isRaiseMonth }, index) => {
         if (isRaiseMonth) {
             return (
-                <Circle key={month} {...getCenter(index)} r={4.5} fill={colors.surface} stroke={colors.accent} strokeWidth={2.5} />
+                <Circle
+                    key={month}
+                    {...getCenter(index)}
+                    r={4.5}
+                    fill={colors.surface}
+                    stroke={colors.accent}
+                    strokeWidth={2.5}
+                />
             );
         }
         const hasDot = index === selectedIndex || isolatedIndexes.includes(index);

@@ -37,8 +37,18 @@ export const LockedChart = () => {
                 preserveAspectRatio="none"
                 aria-hidden
             >
-                <Path d={`${ILLUSTRATION_LINE}V${ILLUSTRATION_HEIGHT}H0Z`} fill={colors.accent} fillOpacity={0.1} />
-                <Path d={ILLUSTRATION_LINE} fill="none" stroke={colors.accent} strokeOpacity={0.45} strokeWidth={2} />
+                <Path
+                    d={`${ILLUSTRATION_LINE}V${ILLUSTRATION_HEIGHT}H0Z`}
+                    fill={colors.accent}
+                    fillOpacity={0.1}
+                />
+                <Path
+                    d={ILLUSTRATION_LINE}
+                    fill="none"
+                    stroke={colors.accent}
+                    strokeOpacity={0.45}
+                    strokeWidth={2}
+                />
             </Svg>
         </Touchable>
     );
@@ -46,6 +56,12 @@ export const LockedChart = () => {
 
 const useStyles = createThemedStyles(colors => ({
     panel: { borderRadius: radius.md, backgroundColor: colors.accentTint, overflow: 'hidden' },
-    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, paddingBottom: 0 },
+    heading: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        padding: spacing.md,
+        paddingBottom: 0,
+    },
     texts: { flex: 1, gap: 2 },
 }));

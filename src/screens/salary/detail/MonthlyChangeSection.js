@@ -47,7 +47,13 @@ export const MonthlyChangeSection = ({ change, baseRecord, items }) => {
             </AmountGroup>
             {hasAnyItems && (
                 <QueryContent query={baseItemsQuery}>
-                    {baseItems => <KindChanges netChangeKurus={change.amountKurus} baseItems={baseItems} items={items} />}
+                    {baseItems => (
+                        <KindChanges
+                            netChangeKurus={change.amountKurus}
+                            baseItems={baseItems}
+                            items={items}
+                        />
+                    )}
                 </QueryContent>
             )}
             <AmountGroup>

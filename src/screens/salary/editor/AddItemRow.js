@@ -17,7 +17,13 @@ export const AddItemRow = ({ itemCount, onAdd }) => {
     return (
         <>
             {itemCount < MAX_SALARY_ITEM_COUNT ? (
-                <ListRow icon="plus" color="accent" title={t('salary.addItem')} trailingIcon={null} onPress={chooseKind} />
+                <ListRow
+                    icon="plus"
+                    color="accent"
+                    title={t('salary.addItem')}
+                    trailingIcon={null}
+                    onPress={chooseKind}
+                />
             ) : (
                 <ListRow
                     icon="information-outline"

@@ -77,10 +77,20 @@ const LabelInput = memo(({ id, number, error, scrollRequest, onRemove, ...inputP
 });
 
 /** One item's kind, amount and label. `number` counts from 1 and tells the items apart for screen readers. */
-export const ItemFields = ({ id, kind, number, amountField, labelField, onKindChange, onRemove }) => (
+export const ItemFields = ({
+    id,
+    kind,
+    number,
+    amountField,
+    labelField,
+    onKindChange,
+    onRemove,
+    children,
+}) => (
     <View style={styles.item}>
         <AmountInput {...amountField} id={id} kind={kind} number={number} onKindChange={onKindChange} />
         <LabelInput {...labelField} id={id} number={number} onRemove={onRemove} />
+        {children}
     </View>
 );
 

@@ -4,21 +4,39 @@ import { ListSection } from '../../../components/ListSection';
 import { useSalaryItems } from '../../../hooks/salary/useSalaryHistory';
 import { formatMonth } from '../../../utils/dateFormat';
 import { AddItemRow } from './AddItemRow';
+import { DutyEstimateRow } from './DutyEstimateRow';
 import { ItemFields } from './ItemFields';
 
 /** The form's items. While there are none, it offers those of previousRecord, the latest earlier month. */
 export const ItemsEditor = ({ form, previousRecord }) => {
     const { t } = useTranslation();
     const { data: previousItems = [] } = useSalaryItems(previousRecord);
-    const { itemRows } = form;
+    const { itemRows, dutyMonthField } = form;
+    const dutyRows = itemRows.filter(row => row.kind === 'duty');
+
+    // The estimate covers all duty items, so it can fill the amount only when there is one.
+    const renderDutyEstimate = amountField => (
+        <DutyEstimateRow
+            dutyMonth={dutyMonthField.value}
+            onMonthChange={dutyMonthField.onChange}
+            onUseAmount={dutyRows.length === 1 && amountField.value === '' ? amountField.onChange : undefined}
+        />
+    );
 
     return (
-        <ListSection
-            title={t('salary.items')}
-            note={t('salary.editor.itemsNote')}
-        >
+        <ListSection title={t('salary.items')} note={t('salary.editor.itemsNote')}>
             {itemRows.map((row, index) => (
-                <ItemFields key={row.id} {...row} number={index + 1} amountField={form.getAmountField(row.id)} labelField={form.getLabelField(row.id)} onKindChange={form.setItemKind} onRemove={form.removeItem} />
+                <ItemFields
+                    key={row.id}
+                    {...row}
+                    number={index + 1}
+                    amountField={form.getAmountField(row.id)}
+                    labelField={form.getLabelField(row.id)}
+                    onKindChange={form.setItemKind}
+                    onRemove={form.removeItem}
+                >
+                    {row === dutyRows.at(-1) && renderDutyEstimate(form.getAmountField(row.id))}
+                </ItemFields>
             ))}
             {itemRows.length === 0 && previousItems.length > 0 && (
                 <ListRow

@@ -33,7 +33,9 @@ const MonthEditor = ({ history, salaryMonth, items }) => {
     const allowLeaving = () => discardGuard.current?.allowLeaving();
 
     return (
-        <ScreenLayout footer={<SaveMonthButton form={form} otherRecords={otherRecords} onSaved={allowLeaving} />}>
+        <ScreenLayout
+            footer={<SaveMonthButton form={form} otherRecords={otherRecords} onSaved={allowLeaving} />}
+        >
             <Card isPadded>
                 <SalaryMonthField form={form} storedMonth={salaryMonth?.month} otherRecords={otherRecords} />
                 <TextField
@@ -47,10 +49,17 @@ const MonthEditor = ({ history, salaryMonth, items }) => {
                 <SwitchRow
                     {...form.raiseField}
                     label={t('salary.raiseMonth')}
-                    hint={t(isUsualRaiseMonth(form.month) ? 'salary.editor.usualRaiseHint' : 'salary.editor.raiseHint')}
+                    hint={t(
+                        isUsualRaiseMonth(form.month)
+                            ? 'salary.editor.usualRaiseHint'
+                            : 'salary.editor.raiseHint',
+                    )}
                 />
             </Card>
-            <ItemsEditor form={form} previousRecord={otherRecords.find(record => record.month < form.month)} />
+            <ItemsEditor
+                form={form}
+                previousRecord={otherRecords.find(record => record.month < form.month)}
+            />
             {salaryMonth && <DeleteMonthButton salaryMonth={salaryMonth} onDeleted={allowLeaving} />}
             <DiscardGuard ref={discardGuard} isDirty={form.isDirty} />
         </ScreenLayout>

@@ -29,7 +29,11 @@ export const SaveMonthButton = ({ form, otherRecords, onSaved }) => {
     };
 
     const saveWithinLimit = record => {
-        const { isLocked, displacedMonth } = getLockOutcome(otherRecords, record.month, getSalaryMonthLimit(isPremium));
+        const { isLocked, displacedMonth } = getLockOutcome(
+            otherRecords,
+            record.month,
+            getSalaryMonthLimit(isPremium),
+        );
         if (isLocked) {
             return runWithPremium(PREMIUM_FEATURES.SALARY_HISTORY, () => saveRecord(record));
         }
