@@ -26,12 +26,12 @@ const buildSalaryRows = recordsByMonth => {
     };
 };
 
-/** Returns monthCount consecutive records up to September 2026. Its net is 50,000, and each earlier one is 1,000 less. */
+/** Returns monthCount consecutive records up to September 2026. Its net is 50,000, and each earlier one is 1,000 less, down to 0. */
 const buildConsecutiveRecords = monthCount =>
     Object.fromEntries(
         Array.from({ length: monthCount }, (_, index) => [
             new Date(Date.UTC(2026, 8 - index)).toISOString().slice(0, 7),
-            { net: 50000 - index * 1000 },
+            { net: Math.max(0, 50000 - index * 1000) },
         ]),
     );
 

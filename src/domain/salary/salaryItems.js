@@ -28,7 +28,7 @@ export const splitChangeByKind = ({ netChangeKurus, baseItems, items }) => {
     const kindChanges = groupItemsByKind([...baseItems, ...items]).map(({ kind }) => {
         const baseKurus = sumItemsOfKind(baseItems, kind);
         const currentKurus = sumItemsOfKind(items, kind);
-        return { kind, baseKurus, currentKurus, amountKurus: getSignedKurus(kind, currentKurus - baseKurus) };
+        return { kind, baseKurus, amountKurus: getSignedKurus(kind, currentKurus - baseKurus) };
     });
     return { kindChanges, remainderKurus: netChangeKurus - sumBy(kindChanges, change => change.amountKurus) };
 };
