@@ -12,24 +12,24 @@ const LINE_BREAK = '\r\n';
 // Text that a spreadsheet would run as a formula, or convert to a number or a date.
 const NON_TEXT_PATTERN = /^[=+\-@\t\r]|^[\d\s.,:/%-]+$/;
 
-// papaparse escapes string cells only. An amount is an object, so '-1500,00' stays a number.
-const buildAmountCell = kurus => ({
-    toString: () => Big(kurus).div(KURUS_PER_LIRA).toFixed(2).replace('.', ','),
-});
+// papaparse's escapeFormulae applies to every cell, and would turn a negative amount into text too.
+const escapeLabel = label => (NON_TEXT_PATTERN.test(label) ? `'${label}` : label);
+
+const formatAmountCell = kurus => Big(kurus).div(KURUS_PER_LIRA).toFixed(2).replace('.', ',');
 
 // The net and the items have separate columns, so the sum of either column counts nothing twice.
 const buildMonthRows = ({ month, netKurus, isRaiseMonth, items }) => {
     const period = { year: getYear(month), month: formatMonthName(month) };
     const monthRow = {
         ...period,
-        net: buildAmountCell(netKurus),
+        net: formatAmountCell(netKurus),
         isRaiseMonth: translate(isRaiseMonth ? 'salary.csv.yes' : 'salary.csv.no'),
     };
     const itemRows = items.map(({ kind, label, amountKurus }) => ({
         ...period,
         kind: translate(`salary.kinds.${kind}`),
-        label,
-        amount: buildAmountCell(getSignedKurus(kind, amountKurus)),
+        label: escapeLabel(label ?? ''),
+        amount: formatAmountCell(getSignedKurus(kind, amountKurus)),
     }));
     return [monthRow, ...itemRows];
 };
@@ -40,10 +40,6 @@ export const buildSalaryCsv = salaryMonths => {
         fields: COLUMNS.map(column => translate(`salary.csv.columns.${column}`)),
         data: salaryMonths.flatMap(buildMonthRows).map(row => COLUMNS.map(column => row[column])),
     };
-    const text = Papa.unparse(table, {
-        delimiter: ';',
-        newline: LINE_BREAK,
-        escapeFormulae: NON_TEXT_PATTERN,
-    });
+    const text = Papa.unparse(table, { delimiter: ';', newline: LINE_BREAK });
     return `${Papa.BYTE_ORDER_MARK}${text}${LINE_BREAK}`;
 };

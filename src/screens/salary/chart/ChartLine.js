@@ -45,7 +45,6 @@ export const ChartLine = memo(({ points, layout }) => {
                 yAxisExtraHeight={PLOT_TOP}
                 yAxisLabelTexts={layout.ticks.map(formatTick)}
                 yAxisLabelWidth={AXIS_LABEL_WIDTH}
-                yAxisLabelContainerStyle={styles.tick}
                 yAxisTextStyle={styles.tickText}
                 yAxisThickness={0}
                 xAxisColor={colors.border}
@@ -69,6 +68,5 @@ export const ChartLine = memo(({ points, layout }) => {
 });
 
 const useStyles = createThemedStyles(colors => ({
-    tick: { alignItems: 'flex-start' },
     tickText: { fontFamily: fonts.regular, fontSize: CHART_FONT_SIZE, color: colors.textTertiary },
 }));
