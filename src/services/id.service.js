@@ -1,0 +1,5 @@
+// Hermes has no crypto.getRandomValues, so the polyfill must load before uuid.
+import 'react-native-get-random-values';
+import { v4 as createUuid } from 'uuid';
+
+export const createId = () => createUuid();
