@@ -1,6 +1,5 @@
+import { PREMIUM_EXPIRY_FLAG } from '../domain/billing';
 import { getSettings, updateSettings } from './settingsRepository';
-
-const EXPIRY_FLAG = 'premiumExpiresAt';
 
 /** Returns the stored status in the shape that BillingService uses. */
 export const getPremiumStatus = async database => {
@@ -16,8 +15,8 @@ export const savePremiumStatus = async ({ database, flagStorage }, { active, pro
         premiumExpiresAt: expiresAt,
     });
     const cacheWrite = active
-        ? flagStorage.setItem(EXPIRY_FLAG, expiresAt)
-        : flagStorage.removeItem(EXPIRY_FLAG);
+        ? flagStorage.setItem(PREMIUM_EXPIRY_FLAG, expiresAt)
+        : flagStorage.removeItem(PREMIUM_EXPIRY_FLAG);
     // A failed cache write must not fail a purchase; the next status check repeats it.
     await cacheWrite.catch(() => {});
 };

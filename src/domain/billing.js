@@ -1,6 +1,9 @@
 export const MONTHLY_PRODUCT_ID = 'premium_monthly';
 export const YEARLY_PRODUCT_ID = 'premium_yearly';
 
+// The flagStorage key of the cached expiry, an ISO string. It is absent while the stored status is inactive.
+export const PREMIUM_EXPIRY_FLAG = 'premiumExpiresAt';
+
 export const INACTIVE_STATUS = { active: false, productId: null, expiresAt: null };
 
 /**
