@@ -58,7 +58,7 @@ module.exports = {
     root: true,
     extends: '@react-native',
     env: { es2022: true },
-    ignorePatterns: ['build/', 'coverage/', 'screenshots/', 'test-results/', 'android/', 'ios/', '!.*.js'],
+    ignorePatterns: ['build/', 'coverage/', '/screenshots/', 'test-results/', 'android/', 'ios/', '!.*.js'],
     rules: {
         'no-unused-vars': ['error', { ignoreRestSiblings: true }],
         'react/no-unstable-nested-components': ['error', { allowAsProps: true }],

@@ -11,11 +11,11 @@ export const ScrollToViewContext = createContext(() => {});
 /** A ScrollView that keeps the focused field visible when the keyboard opens. */
 export const FormScrollView = ({ children, ...scrollViewProps }) => {
     const scrollView = useRef(null);
-    const contentView = useRef(null);
+
     const viewport = useRef({ top: 0, height: 0 });
 
     const scrollToView = useCallback(view => {
-        view.measureLayout(contentView.current, (_left, top, _width, height) => {
+        view.measureLayout(scrollView.current.getInnerViewRef(), (_left, top, _width, height) => {
             const lowestOffset = top + height + FIELD_MARGIN - viewport.current.height;
             const offset = Math.min(Math.max(viewport.current.top, lowestOffset), top - FIELD_MARGIN);
             scrollView.current?.scrollTo({ y: Math.max(0, offset) });
@@ -23,7 +23,7 @@ export const FormScrollView = ({ children, ...scrollViewProps }) => {
     }, []);
 
     useEffect(() => {
-        // measureLayout does not call back for an input outside contentView, such as one on another screen.
+        // measureLayout does not call back for an input outside this ScrollView, such as one on another screen.
         const subscription = Keyboard.addListener('keyboardDidShow', () => {
             const focusedInput = TextInput.State.currentlyFocusedInput();
             if (focusedInput) {
@@ -36,7 +36,7 @@ export const FormScrollView = ({ children, ...scrollViewProps }) => {
     return (
         <ScrollView
             ref={scrollView}
-            innerViewRef={contentView}
+
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={32}
             onLayout={event => {

@@ -1,11 +1,12 @@
 import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { ScrollToViewContext } from '../FormScrollView';
 import { FieldError } from './FieldError';
 
-/** Puts a label above a control and a hint or an error below it. Each new scrollRequest scrolls to the field. */
-export const FieldFrame = ({ label, hint, error, scrollRequest, style, children }) => {
+/** Puts a label and its `tag` above a control and a hint or an error below it. A new scrollRequest scrolls to it. */
+export const FieldFrame = ({ label, tag, hint, error, scrollRequest, style, children }) => {
     const frame = useRef(null);
     const scrollToView = useContext(ScrollToViewContext);
 
@@ -18,9 +19,12 @@ export const FieldFrame = ({ label, hint, error, scrollRequest, style, children 
     return (
         <View ref={frame} collapsable={false} style={[styles.frame, style]}>
             {Boolean(label) && (
-                <AppText variant="label" color="textSecondary">
-                    {label}
-                </AppText>
+                <View style={styles.labelLine}>
+                    <AppText variant="label" color="textSecondary" style={styles.label}>
+                        {label}
+                    </AppText>
+                    {tag}
+                </View>
             )}
             {children}
             {Boolean(error) && <FieldError message={error} />}
@@ -33,4 +37,8 @@ export const FieldFrame = ({ label, hint, error, scrollRequest, style, children 
     );
 };
 
-const styles = StyleSheet.create({ frame: { gap: 6 } });
+const styles = StyleSheet.create({
+    frame: { gap: 6 },
+    labelLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    label: { flex: 1 },
+});

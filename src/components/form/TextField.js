@@ -3,8 +3,8 @@ import { FieldFrame } from './FieldFrame';
 import { TextBox } from './TextBox';
 
 /** A text input under its label. Other props go to the input. */
-export const TextField = memo(({ label, hint, error, scrollRequest, ...inputProps }) => (
-    <FieldFrame label={label} hint={hint} error={error} scrollRequest={scrollRequest}>
+export const TextField = memo(({ label, tag, hint, error, scrollRequest, ...inputProps }) => (
+    <FieldFrame label={label} tag={tag} hint={hint} error={error} scrollRequest={scrollRequest}>
         <TextBox label={label} hasError={Boolean(error)} {...inputProps} />
     </FieldFrame>
 ));

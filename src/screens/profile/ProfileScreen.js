@@ -14,6 +14,7 @@ import {
 import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { SelectField } from '../../components/form/SelectField';
 import { SwitchRow } from '../../components/form/SwitchRow';
+import { TaxBracketControl } from '../../components/form/TaxBracketControl';
 import { TextField } from '../../components/form/TextField';
 import { ListSection } from '../../components/ListSection';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -67,6 +68,7 @@ export const ProfileScreen = ({ navigation }) => {
                             options={EDUCATION_LEVEL_OPTIONS}
                         />
                     </FieldFrame>
+                    <TaxBracketControl {...form.getFieldProps('taxBracket')} />
                     <SelectField {...getChoiceProps('allowanceGrade')} options={ALLOWANCE_GRADE_OPTIONS} />
                     <DateTimeField {...getChoiceProps('serviceStartDate')} isClearable />
                 </Card>
