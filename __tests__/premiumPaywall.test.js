@@ -40,9 +40,8 @@ describe('plans', () => {
     test('states the trial length, the later price, the renewal and how to cancel', async () => {
         await openPaywall();
 
-        expect(
-            screen.getByText(/^7 gün ücretsiz, sonra yılda ₺399,99\. Otomatik yenilenir\..*iptal edin\.$/),
-        ).toBeOnTheScreen();
+        expect(screen.getByText('7 gün ücretsiz, sonra yılda ₺399,99')).toBeOnTheScreen();
+        expect(screen.getByText(/^Otomatik yenilenir\..*deneme bitmeden.*iptal edin\.$/)).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Ücretsiz denemeyi başlat' })).toBeEnabled();
     });
 
@@ -51,7 +50,8 @@ describe('plans', () => {
 
         await choose(/Aylık/);
 
-        expect(screen.getByText(/^Ücret ayda ₺49,99\..*otomatik yenilenir\.$/)).toBeOnTheScreen();
+        expect(screen.getByText('Ücret ayda ₺49,99')).toBeOnTheScreen();
+        expect(screen.getByText(/^Otomatik yenilenir\..*iptal edebilirsiniz\.$/)).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Premium’a geç' })).toBeEnabled();
     });
 

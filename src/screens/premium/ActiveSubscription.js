@@ -5,7 +5,6 @@ import { STORE_NAME } from '../../config/store';
 import { useSettings } from '../../context/SettingsContext';
 import { getProductPeriod } from '../../domain/billing';
 import { useManageSubscription } from '../../hooks/premium/useManageSubscription';
-import { BenefitList } from './BenefitList';
 import { PaywallLayout } from './PaywallLayout';
 import { PaywallLinks } from './PaywallLinks';
 
@@ -20,7 +19,6 @@ export const ActiveSubscription = () => {
             introduction={t('premium.active.introduction')}
             footer={<Button label={t('premium.manage')} icon="open-in-new" onPress={manageSubscription} />}
         >
-            <BenefitList />
             <InlineAlert
                 tone="success"
                 icon="check-circle-outline"

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconBadge } from '../../components/IconBadge';
 import { FREE_SAVED_CALCULATION_COUNT } from '../../domain/freeLimits';
-import { listBenefits } from '../../domain/premiumBenefits';
 import { spacing } from '../../theme/tokens';
 
 const BENEFIT_ICONS = {
@@ -13,11 +12,11 @@ const BENEFIT_ICONS = {
     calculations: 'bookmark-outline',
 };
 
-export const BenefitList = ({ attemptedFeature }) => {
+export const BenefitList = ({ benefits }) => {
     const { t } = useTranslation();
     return (
         <View style={styles.list}>
-            {listBenefits(attemptedFeature).map(benefit => (
+            {benefits.map(benefit => (
                 <View key={benefit} accessible testID="benefit" style={styles.benefit}>
                     <IconBadge icon={BENEFIT_ICONS[benefit]} />
                     <View style={styles.texts}>

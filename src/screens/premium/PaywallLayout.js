@@ -1,20 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Logo } from '../../components/Logo';
 import { ScreenLayout } from '../../components/ScreenLayout';
-import { spacing } from '../../theme/tokens';
+import { listBenefits } from '../../domain/premiumBenefits';
+import { createThemedStyles } from '../../theme/theme';
+import { radius, spacing } from '../../theme/tokens';
+import { BenefitArtwork } from './BenefitArtwork';
+import { BenefitList } from './BenefitList';
 
-/** The frame of the Paywall: the product name with a close button that never scrolls away, then the heading. */
-export const PaywallLayout = ({ headline, introduction, footer, children }) => {
+// Below this width, divided by the font scale, the headline needs the artwork's space.
+const ARTWORK_MIN_WIDTH = 340;
+
+/** The frame of the Paywall: a close button that never scrolls away, a headline, and the benefits led by `feature`. */
+export const PaywallLayout = ({ feature, headline, introduction, footer, children }) => {
     const { t } = useTranslation();
+    const styles = useStyles();
     const navigation = useNavigation();
+    const { width, fontScale } = useWindowDimensions();
+    const benefits = listBenefits(feature);
+
     const header = (
         <View style={styles.bar}>
-            <Logo size={32} />
-            <AppText role="heading" variant="title" style={styles.name}>
+            <Logo size={28} />
+            <AppText role="heading" variant="title" style={styles.title}>
                 {t('premium.title')}
             </AppText>
             <IconButton icon="close" label={t('actions.close')} onPress={navigation.goBack} />
@@ -22,26 +33,41 @@ export const PaywallLayout = ({ headline, introduction, footer, children }) => {
     );
     return (
         <ScreenLayout isPlain header={header} footer={footer}>
-            <View style={styles.heading}>
-                <AppText role="heading" variant="display">
-                    {headline}
-                </AppText>
-                <AppText color="textSecondary">{introduction}</AppText>
+            <View style={styles.banner}>
+                <View style={styles.texts}>
+                    <AppText role="heading" variant="figure">
+                        {headline}
+                    </AppText>
+                    <AppText variant="secondary" color="textSecondary">
+                        {introduction}
+                    </AppText>
+                </View>
+                {width / fontScale >= ARTWORK_MIN_WIDTH && <BenefitArtwork benefit={benefits[0]} />}
             </View>
+            <BenefitList benefits={benefits} />
             {children}
         </ScreenLayout>
     );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
     bar: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 10,
+        gap: spacing.sm,
         paddingLeft: spacing.lg,
         paddingRight: spacing.xs,
         paddingVertical: spacing.xs,
     },
-    name: { flex: 1 },
-    heading: { gap: 6, marginTop: -spacing.sm },
-});
+    title: { flex: 1 },
+    banner: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        marginTop: -spacing.md,
+        padding: spacing.lg,
+        borderRadius: radius.xl,
+        backgroundColor: colors.accentTint,
+    },
+    texts: { flex: 1, gap: 6 },
+}));

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { TextLink } from '../../components/TextLink';
 import { usePaywallOffer } from '../../hooks/premium/usePaywallOffer';
-import { BenefitList } from './BenefitList';
 import { PaywallLayout } from './PaywallLayout';
 import { PaywallLinks } from './PaywallLinks';
 import { PlanPicker } from './PlanPicker';
@@ -12,11 +11,11 @@ export const PaywallOffer = ({ feature }) => {
     const offer = usePaywallOffer();
     return (
         <PaywallLayout
+            feature={feature}
             headline={t(`premium.headlines.${feature ?? 'general'}`)}
             introduction={t('premium.introduction')}
             footer={<PurchaseBar offer={offer} />}
         >
-            <BenefitList attemptedFeature={feature} />
             <PlanPicker offer={offer} />
             <PaywallLinks>
                 <TextLink label={t('premium.restore')} onPress={offer.restore} />

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { InlineAlert } from '../../components/InlineAlert';
@@ -26,14 +26,17 @@ const StoreNotice = ({ notice }) => {
 
 const RenewalTerms = ({ product: { period, displayPrice, trialDayCount } }) => {
     const { t } = useTranslation();
+    const termsKey = trialDayCount ? 'premium.trialTerms' : 'premium.regularTerms';
+    const charge = t(`premium.plans.${period}.charge`, { price: displayPrice });
     return (
-        <AppText variant="caption" color="textSecondary" isCentered>
-            {t(trialDayCount ? 'premium.renewalAfterTrial' : 'premium.renewal', {
-                charge: t(`premium.plans.${period}.charge`, { price: displayPrice }),
-                dayCount: trialDayCount,
-                store: STORE_NAME,
-            })}
-        </AppText>
+        <View accessible>
+            <AppText variant="label" isCentered>
+                {t(`${termsKey}.price`, { charge, dayCount: trialDayCount })}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" isCentered>
+                {t(`${termsKey}.renewal`, { store: STORE_NAME })}
+            </AppText>
+        </View>
     );
 };
 
