@@ -96,16 +96,10 @@
                 <legend>Store</legend>
                 <label
                     >Mode
-                    <select name="billingMode">
-                        <option>ok</option>
-                        <option>slow</option>
-                        <option>offline</option>
-                        <option>refused</option>
-                        <option>cancelled</option>
-                        <option>pending</option>
-                        <option>unresponsive</option>
-                    </select></label
-                >
+                    <select name="billingMode"></select
+                ></label>
+                <button type="button" name="approve">Approve the pending purchase</button>
+                <button type="button" name="decline">Decline the pending purchase</button>
                 <button type="button" name="expire">Expire the subscription</button>
                 <button type="button" name="reinstall">Simulate a reinstall</button>
             </fieldset>

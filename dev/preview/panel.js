@@ -1,13 +1,29 @@
 // The dev panel beside the phone frame.
+import { toDateString } from '../../src/utils/dates';
+import { BILLING_MODES } from '../FakeBilling';
 
 const phone = document.getElementById('phone');
 const controls = document.getElementById('controls').elements;
 
 const getPreview = () => phone.contentWindow.preview;
 
+const getBilling = async () => (await getPreview()).services.billing;
+
+const showPreviewState = async () => {
+    const { services } = await getPreview();
+    controls.billingMode.value = services.billing.getState().mode;
+    controls.today.value = toDateString(services.clock.now());
+};
+
 const restartApp = async changeState => {
     const preview = await getPreview();
     await preview.restart(() => changeState(preview));
+};
+
+// Sample data resets the store, including its mode.
+const loadSampleData = async profession => {
+    await restartApp(preview => preview.seed({ sample: profession, isPremium: controls.isPremium.checked }));
+    await showPreviewState();
 };
 
 // A page in an iframe takes prefers-color-scheme from the iframe element's color-scheme.
@@ -31,28 +47,23 @@ const showOutput = ({ filePath, mimeType, text }) => {
 };
 
 document.querySelectorAll('[data-profession]').forEach(button => {
-    button.onclick = () =>
-        restartApp(preview =>
-            preview.seed({ sample: button.dataset.profession, isPremium: controls.isPremium.checked }),
-        );
+    button.onclick = () => loadSampleData(button.dataset.profession);
 });
 controls.today.onchange = () =>
     restartApp(preview => preview.setNow(controls.today.value && `${controls.today.value}T09:00`));
 controls.scheme.onchange = applyColorScheme;
-controls.billingMode.onchange = async () =>
-    (await getPreview()).services.billing.setMode(controls.billingMode.value);
-controls.expire.onclick = async () => (await getPreview()).services.billing.expireSubscription();
+controls.billingMode.append(...BILLING_MODES.map(mode => new Option(mode)));
+controls.billingMode.onchange = async () => (await getBilling()).setMode(controls.billingMode.value);
+controls.approve.onclick = async () => (await getBilling()).approvePendingPurchase();
+controls.decline.onclick = async () => (await getBilling()).declinePendingPurchase();
+controls.expire.onclick = async () => (await getBilling()).expireSubscription();
 controls.reinstall.onclick = () => restartApp(preview => preview.clearAppData());
 controls.resetAll.onclick = () => {
     localStorage.clear();
     window.location.reload();
 };
 
-phone.onload = async () => {
-    const { services } = await getPreview();
-    controls.billingMode.value = services.billing.getState().mode;
-    controls.today.value = services.clock.now().toLocaleDateString('sv');
-};
+phone.onload = showPreviewState;
 phone.src = 'phone.html';
 
 window.addEventListener('message', event => event.data.output && showOutput(event.data.output));
