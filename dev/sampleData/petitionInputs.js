@@ -42,8 +42,8 @@ const TEMPLATE_INPUTS = {
         reason: 'Aynı gün sınavımın olması',
     },
     shiftChange: {
-        currentShift: 'gece (20:00–08:00)',
-        requestedShift: 'gündüz (08:00–20:00)',
+        currentShift: 'Gece (20:00–08:00)',
+        requestedShift: 'Gündüz (08:00–20:00)',
         reason: 'Eşim de gece çalıştığı için çocuğumuza bakacak kimse yoktur.',
     },
     compensatoryLeave: { overtimeDates: '5, 12 ve 19 Eylül 2026', totalHours: '24', dayCount: '3' },
@@ -69,7 +69,7 @@ const TEMPLATE_INPUTS = {
         targetInstitution: 'Kars İl Sağlık Müdürlüğü',
         targetUnit: 'Acil Sağlık Hizmetleri Birimi',
         assignmentDuration: '6 ay',
-        reason: 'Sertifikalı olduğum alanda çalışmak istemem',
+        reason: 'Sertifikalı olduğum alanda çalışmak istiyorum',
     },
     relocation: {
         currentLocation: 'Iğdır Merkez',

@@ -12,7 +12,7 @@ const TEXT_HEIGHT_PT = 700;
 const CHARACTER_WIDTH_EM = 0.55;
 const CAPITAL_WIDTH_EM = 0.8;
 // The sum of the vertical gaps in the style sheet below, and the gap after each paragraph.
-const FIXED_GAPS_EM = 14.5;
+const FIXED_GAPS_EM = 15.5;
 const PARAGRAPH_GAP_EM = 0.6;
 
 const countPrintedLines = (segments, widthEm) =>
@@ -55,7 +55,7 @@ p { margin: 0; white-space: pre-wrap; overflow-wrap: break-word; }
 .addressee { margin: 2.5em 0 2em; text-align: center; font-weight: bold; }
 .subject { margin-bottom: 1.5em; }
 .paragraph { margin-bottom: ${PARAGRAPH_GAP_EM}em; text-indent: 10mm; text-align: justify; }
-.signatures { display: flex; justify-content: flex-end; margin: 1em 0 2em; break-inside: avoid; }
+.signatures { display: flex; justify-content: flex-end; margin: 2em 0; break-inside: avoid; }
 .signature { width: 50%; text-align: center; }
 .signing-space { height: 4.5em; }
 .attachments { margin-top: 1em; }`;

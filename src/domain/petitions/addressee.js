@@ -10,7 +10,7 @@ const OFFICE_SUFFIXES = [
     [/FAKÜLTESİ$/, ' DEKANLIĞINA'],
     [/BELEDİYESİ$/, ' BAŞKANLIĞINA'],
 ];
-const DATIVE_ENDING = /(INA|İNE|UNA|ÜNE)(\s|$)/;
+const DATIVE_OFFICE = /Ğ(INA|İNE|UNA|ÜNE)|MAKAM(IN)?A/;
 
 /** 'Örnek Lisesi' gives 'ÖRNEK LİSESİ MÜDÜRLÜĞÜNE'. A name with an unknown ending is only upper-cased. */
 export const formatAddressee = institution => {
@@ -19,5 +19,5 @@ export const formatAddressee = institution => {
     return name + suffix;
 };
 
-/** True if a word of `addressee` is in the dative case. It need not be the last: a city may follow it. */
-export const isCompleteAddressee = addressee => DATIVE_ENDING.test(toTurkishUpperCase(addressee));
+/** True if `addressee` names an office in the dative case. A city may follow the office. */
+export const isCompleteAddressee = addressee => DATIVE_OFFICE.test(toTurkishUpperCase(addressee));
