@@ -5,6 +5,7 @@ import { translate } from '../../locales/i18n';
 import { groupBy } from '../../utils/collections';
 import { formatDayAndMonth } from '../../utils/dateFormat';
 import { getDayOfMonth, getFirstDate, getLastDate, listDates } from '../../utils/dates';
+import { formatHolidayKind, formatHolidayName } from '../../utils/holidayFormat';
 import { escapeHtml } from '../../utils/html';
 import { renderMarker } from './typeLegend';
 
@@ -37,11 +38,6 @@ const renderEntries = (entries, legend) => {
     return lines.join('');
 };
 
-const renderHolidayLabel = ({ isEve, isBayram }) => {
-    const fullDayKey = isBayram ? 'bayram' : 'holiday';
-    return `<span class="label holiday">${translate(`calendarPdf.${isEve ? 'eve' : fullDayKey}`)}</span>`;
-};
-
 const renderDay = (date, { entriesByDate, leaves }, legend) => {
     if (date === null) {
         return '<div class="day"></div>';
@@ -50,22 +46,17 @@ const renderDay = (date, { entriesByDate, leaves }, legend) => {
     return `<div class="day">
         <div class="date line">
             <b class="${holiday ? 'holiday' : ''}">${getDayOfMonth(date)}</b>
-            ${holiday ? renderHolidayLabel(holiday) : ''}
-            ${findLeaveOnDate(leaves, date) ? `<span class="label leave">${translate('calendarPdf.leave')}</span>` : ''}
+            ${holiday ? `<span class="label holiday">${formatHolidayKind(holiday)}</span>` : ''}
+            ${findLeaveOnDate(leaves, date) ? `<span class="label leave">${translate('calendar.day.leave')}</span>` : ''}
         </div>
         ${renderEntries(entriesByDate[date] ?? [], legend)}
     </div>`;
 };
 
-const formatHolidayName = date => {
-    const { key, isEve } = getHoliday(date);
-    const name = translate(`holidays.${key}`);
-    return isEve ? translate('holidays.eveOf', { name }) : name;
-};
-
 const renderHolidayList = month => {
     const holidayDates = listDates(getFirstDate(month), getLastDate(month)).filter(getHoliday);
-    const items = [...groupBy(holidayDates, formatHolidayName)].map(([name, dates]) => {
+    const datesByName = groupBy(holidayDates, date => formatHolidayName(getHoliday(date)));
+    const items = [...datesByName].map(([name, dates]) => {
         const firstDay = dates.length > 1 ? `${getDayOfMonth(dates[0])}–` : '';
         return `<b>${firstDay}${formatDayAndMonth(dates.at(-1))}</b> ${name}`;
     });

@@ -26,7 +26,7 @@ header .heading { min-width: 0; padding: 0.8mm 0 0 8mm; text-align: right }
 .date b { flex: 1; font-size: 11pt }
 .label { font-size: 7pt; font-weight: 700 }
 .holiday { color: #B42318 }
-.leave { padding: 0 0.8mm; border: 0.25mm dashed; border-radius: 0.9mm }
+.leave { padding: 0.4mm 0.8mm 0; border: 0.2mm solid; border-radius: 0.9mm }
 .entry { margin-top: 0.5mm; line-height: 3.5mm }
 .entry .times { margin-bottom: 1.2mm; white-space: nowrap }
 .holidays { height: 11mm; padding-top: 1.8mm; overflow: hidden; font-size: 7.5pt }

@@ -67,7 +67,6 @@ export const ApplyPatternBar = ({ form, plannedDays, rangeContents, onApplied })
                 </View>
             )}
             <Button
-                icon="check"
                 label={t('patterns.apply')}
                 isLoading={isApplying}
                 style={styles.button}
@@ -87,5 +86,5 @@ export const ApplyPatternBar = ({ form, plannedDays, rangeContents, onApplied })
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     totals: { flexGrow: 4, flexShrink: 1 },
-    button: { flexGrow: 1 },
+    button: { flexGrow: 2 },
 });

@@ -50,12 +50,12 @@ export const CustomCycleSection = ({ form, types }) => {
                 >
                     {cycle.length < MAX_CYCLE_DAY_COUNT ? (
                         <ChipGroup>
+                            {renderAddChip(null, <Icon name="coffee-outline" size={16} />)}
                             {types
                                 .filter(type => !type.isArchived)
                                 .map(type =>
                                     renderAddChip(getTypeDefaults(type), <ShiftTypeDot color={type.color} />),
                                 )}
-                            {renderAddChip(null, <Icon name="coffee-outline" size={16} />)}
                         </ChipGroup>
                     ) : (
                         <InlineAlert

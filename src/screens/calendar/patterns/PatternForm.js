@@ -1,26 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/Chip';
-import { ChipGroup } from '../../../components/ChipGroup';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { QueryContent } from '../../../components/QueryContent';
 import { ScreenLayout } from '../../../components/ScreenLayout';
-import { Section } from '../../../components/Section';
 import { ROUTES } from '../../../config/routes';
-import { CUSTOM_PATTERN_KEY, PATTERN_KEYS } from '../../../domain/patterns/cycles';
+import { CUSTOM_PATTERN_KEY } from '../../../domain/patterns/cycles';
 import { planPatternDays } from '../../../domain/patterns/patternPlan';
 import { usePatternForm } from '../../../hooks/patterns/usePatternForm';
 import { useRangeContents } from '../../../hooks/patterns/usePatternQueries';
 import { getMonth } from '../../../utils/dates';
 import { ApplyPatternBar } from './ApplyPatternBar';
 import { CustomCycleSection } from './CustomCycleSection';
+import { PatternChoice } from './PatternChoice';
 import { PatternPreview } from './PatternPreview';
 import { PatternRangeSection } from './PatternRangeSection';
 import { PresetTypesSection } from './PresetTypesSection';
 
 export const PatternForm = ({ types, lastCustomCycle }) => {
-    const { t } = useTranslation();
     const navigation = useNavigation();
     const discardGuard = useRef(null);
     const form = usePatternForm({ types, lastCustomCycle });
@@ -48,18 +44,7 @@ export const PatternForm = ({ types, lastCustomCycle }) => {
 
     return (
         <ScreenLayout footer={footer}>
-            <Section title={t('patterns.pattern')} note={t(`patterns.descriptions.${pattern.patternKey}`)}>
-                <ChipGroup label={t('patterns.pattern')}>
-                    {PATTERN_KEYS.map(key => (
-                        <Chip
-                            key={key}
-                            label={t(`patterns.names.${key}`)}
-                            isSelected={key === pattern.patternKey}
-                            onPress={() => form.setPatternKey(key)}
-                        />
-                    ))}
-                </ChipGroup>
-            </Section>
+            <PatternChoice value={pattern.patternKey} onChange={form.setPatternKey} />
             {isCustom && <CustomCycleSection form={form} types={types} />}
             <PatternRangeSection form={form} hasStartTime={!isCustom} />
             {plannedDays.length > 0 && (

@@ -12,6 +12,12 @@ import { findShiftType, formatDayName } from './cycleLabels';
 
 const COLUMN_COUNT = 7;
 
+/** '08–20' for whole hours; other times take one line each. */
+const formatCellTimes = ({ start, end }) =>
+    start.endsWith(':00') && end.endsWith(':00')
+        ? `${start.slice(0, 2)}–${end.slice(0, 2)}`
+        : `${start}\n${end}`;
+
 const DayCell = ({ day: { date, shift, isOnLeave }, types }) => {
     const { t } = useTranslation();
     const getShiftColors = useShiftColors();
@@ -31,7 +37,7 @@ const DayCell = ({ day: { date, shift, isOnLeave }, types }) => {
                         isCentered
                         style={[styles.detail, { color: colors.foreground }]}
                     >
-                        {`${shift.start}\n${shift.end}`}
+                        {formatCellTimes(shift)}
                     </AppText>
                 )}
                 {isOnLeave && (
@@ -81,12 +87,12 @@ const styles = StyleSheet.create({
     column: { width: '14.28%', padding: 1 },
     cell: {
         flexGrow: 1,
-        minHeight: 56,
+        minHeight: 46,
         alignItems: 'center',
         paddingVertical: spacing.xs,
         borderRadius: radius.md,
     },
-    detail: { fontSize: 11, lineHeight: 14, letterSpacing: -0.5 },
+    detail: { fontSize: 11, lineHeight: 14, letterSpacing: -0.4 },
     legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, paddingHorizontal: spacing.sm },
     legendItem: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 2 },
     legendName: { flexShrink: 1 },
