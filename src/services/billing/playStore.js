@@ -1,3 +1,4 @@
+import { PREMIUM_EXPIRY_FLAG } from '../../domain/billing';
 import { estimatePlayExpiry } from './expiry';
 import { PRODUCT_IDS, PRODUCT_PERIODS } from './offers';
 import { queryWithRetry, toBillingError } from './storeErrors';
@@ -7,18 +8,16 @@ const APPLICATION_ID = 'app.katsayi';
 const SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
 // { purchaseTime, trialDayCount } of the last trial that this install bought. Play does not report trials.
 const TRIAL_KEY = 'billing.trial';
-// The expiresAt of the last status.
-const EXPIRY_KEY = 'billing.expiresAt';
 
 /** The parts of the billing service that are specific to Google Play. */
 export const createPlayStore = ({ store, flagStorage, clock }) => {
-    // The flags only refine the estimate, so a storage failure must not fail a purchase that was paid for.
-    const readFlag = key =>
+    // The trial only refines the estimate, so a storage failure must not fail a purchase that was paid for.
+    const readTrial = () =>
         flagStorage
-            .getItem(key)
+            .getItem(TRIAL_KEY)
             .then(JSON.parse)
             .catch(() => null);
-    const writeFlag = (key, value) => flagStorage.setItem(key, JSON.stringify(value)).catch(() => {});
+    const saveTrial = trial => flagStorage.setItem(TRIAL_KEY, JSON.stringify(trial)).catch(() => {});
 
     // Google refunds a purchase that is not acknowledged within three days. A failure is retried by the next check.
     const acknowledgePurchases = purchases =>
@@ -33,11 +32,11 @@ export const createPlayStore = ({ store, flagStorage, clock }) => {
         acknowledgePurchases(purchases);
         if (purchasedOffer?.trialDayCount && purchases.length > 0) {
             const { trialDayCount } = purchasedOffer;
-            await writeFlag(TRIAL_KEY, { purchaseTime: purchases[0].purchaseTime, trialDayCount });
+            await saveTrial({ purchaseTime: purchases[0].purchaseTime, trialDayCount });
         }
 
-        const trial = await readFlag(TRIAL_KEY);
-        const status = buildStatus(purchases, ({ productId, purchaseTime }) =>
+        const trial = await readTrial();
+        return buildStatus(purchases, ({ productId, purchaseTime }) =>
             estimatePlayExpiry({
                 purchaseTime,
                 period: PRODUCT_PERIODS[productId],
@@ -45,12 +44,10 @@ export const createPlayStore = ({ store, flagStorage, clock }) => {
                 nowTime: clock.now().getTime(),
             }),
         );
-        await writeFlag(EXPIRY_KEY, status.expiresAt);
-        return status;
     };
 
-    const isLastStatusValid = async () => {
-        const expiresAt = await readFlag(EXPIRY_KEY);
+    const isCachedPremiumValid = async () => {
+        const expiresAt = await flagStorage.getItem(PREMIUM_EXPIRY_FLAG);
         return expiresAt !== null && clock.now() < new Date(expiresAt);
     };
 
@@ -67,7 +64,7 @@ export const createPlayStore = ({ store, flagStorage, clock }) => {
     const getStatus = async () => {
         const purchases = await queryWithRetry(() => store.queryPurchases());
         // Play answers from a cache that can lose entries offline, so an empty list ends premium only when online.
-        if (purchases.length === 0 && (await isLastStatusValid())) {
+        if (purchases.length === 0 && (await isCachedPremiumValid())) {
             await assertOnline();
         }
         return processPurchases(purchases);
