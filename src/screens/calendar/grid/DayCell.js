@@ -73,7 +73,7 @@ export const DayCell = memo(({ date, entries = NO_ENTRIES, isToday, isOnLeave, o
 });
 
 const useStyles = createThemedStyles(colors => ({
-    cell: { flex: 1, minHeight: 54, alignItems: 'center', paddingVertical: 4, borderRadius: radius.md },
+    cell: { flexGrow: 1, alignItems: 'center', paddingVertical: 4, borderRadius: radius.md },
     pressed: { backgroundColor: colors.pressed },
     todayOutline: {
         position: 'absolute',

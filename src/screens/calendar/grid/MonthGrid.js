@@ -1,13 +1,16 @@
 import { memo, useMemo } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useToday } from '../../../context/TodayContext';
 import { WEEKDAYS, buildMonthGrid } from '../../../domain/shifts/monthGrid';
 import { findLeaveOnDate } from '../../../domain/shifts/requiredHours';
 import { createThemedStyles } from '../../../theme/theme';
-import { radius, spacing } from '../../../theme/tokens';
+import { MAX_FONT_SCALE, radius, spacing } from '../../../theme/tokens';
 import { formatShortWeekday } from '../../../utils/dateFormat';
 import { DayCell } from './DayCell';
+
+// Fits a day with one entry, so the rows do not move under the finger during quick add.
+const WEEK_HEIGHT = 56;
 
 const WeekdayHeader = memo(() => {
     const styles = useStyles();
@@ -38,6 +41,7 @@ const getLeaveStyles = (styles, leave, date) => [
 export const MonthGrid = memo(({ month, entriesByDate, leaves, onPressDate }) => {
     const styles = useStyles();
     const today = useToday();
+    const minHeight = WEEK_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
     const weeks = useMemo(() => buildMonthGrid(month), [month]);
 
     const renderDay = (date, weekdayIndex) => {
@@ -63,7 +67,7 @@ export const MonthGrid = memo(({ month, entriesByDate, leaves, onPressDate }) =>
         <View style={styles.grid}>
             <WeekdayHeader />
             {weeks.map((dates, weekIndex) => (
-                <View key={weekIndex} style={styles.week}>
+                <View key={weekIndex} style={[styles.week, { minHeight }]}>
                     {dates.map(renderDay)}
                 </View>
             ))}
