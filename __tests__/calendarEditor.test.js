@@ -163,7 +163,7 @@ describe('duty swap', () => {
         expect(await readEntries(services)).toEqual([{ ...DUTY, date: '2026-11-03' }]);
     });
 
-    test.each(['17.10.2026', '03.11.2026', '08:00–08:00', 'Ayşe Demir'])(
+    test.each(['17.10.2026', '03.11.2026', '08:00–08:00', 'Ayşe DEMİR'])(
         'puts %s in the petition',
         async expectedText => {
             const { clipboard } = await openStoredDuty();

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { choose, press, waitForIdle } from './support/app';
+import { choose, openTab, press, waitForIdle } from './support/app';
 import { failNextWrite, getDay, openCalendar, pressDay, readEntries } from './support/calendar';
 import { queryPaywall } from './support/premium';
 import { buildShiftRow } from './support/shifts';
@@ -152,6 +152,15 @@ describe('quick add', () => {
         await pressDay('5 Ekim');
 
         expect(await readEntryDates(services)).toEqual(['2026-10-05']);
+    });
+
+    test('finishes when another tab opens', async () => {
+        await startQuickAdd();
+        await openTab('Ana Sayfa');
+
+        await openTab('Takvim');
+
+        expect(screen.queryByRole('button', { name: 'Bitti' })).toBeNull();
     });
 
     test('opens the list of a day again after it is finished', async () => {

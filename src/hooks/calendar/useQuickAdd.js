@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { getTypeDefaults } from '../../domain/shifts/shiftTypes';
 import { useDeleteShiftEntry, useSaveShiftEntry } from './useShiftMutations';
@@ -56,11 +57,14 @@ export const useQuickAdd = types => {
         setAddedEntries(expectedEntries.current);
     };
 
-    const finish = () => {
+    const finish = useCallback(() => {
         expectedEntries.current = [];
         setAddedEntries([]);
         setTypeId(null);
-    };
+    }, []);
+
+    // Other screens can change the added entries and the types, so leaving the screen finishes quick add.
+    useFocusEffect(useCallback(() => finish, [finish]));
 
     return { isActive: typeId !== null, typeId, addedEntries, selectType: setTypeId, toggleDate, finish };
 };

@@ -1,8 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { QueryContent } from '../../components/QueryContent';
@@ -11,16 +9,16 @@ import { Section } from '../../components/Section';
 import { ROUTES } from '../../config/routes';
 import { useSettings } from '../../context/SettingsContext';
 import { useToday } from '../../context/TodayContext';
-import { PREMIUM_FEATURES } from '../../domain/freeLimits';
 import { findLeaveOnDate } from '../../domain/shifts/requiredHours';
 import { listSelectableTypes } from '../../domain/shifts/shiftTypes';
 import { useQuickAdd } from '../../hooks/calendar/useQuickAdd';
 import { useShiftMonth } from '../../hooks/calendar/useShiftMonth';
-import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { getMonth } from '../../utils/dates';
 import { DaySheet } from './DaySheet';
+import { EntryActions } from './EntryActions';
 import { MonthCard } from './grid/MonthCard';
 import { PatternRunsRow } from './patterns/PatternRunsRow';
+import { CalendarPdfAction } from './pdf/CalendarPdfAction';
 import { QuickAddBar } from './QuickAddBar';
 import { MonthSummary } from './summary/MonthSummary';
 
@@ -28,7 +26,6 @@ export const CalendarScreen = ({ navigation, route: { params } }) => {
     const { t } = useTranslation();
     const today = useToday();
     const { profession } = useSettings();
-    const { isPremium, runWithPremium } = usePremiumGate();
     const [month, setMonth] = useState(params?.month ?? getMonth(today));
     const [daySheet, setDaySheet] = useState({ isVisible: false, date: today });
     const query = useShiftMonth(month, { placeholderData: keepPreviousData });
@@ -50,9 +47,6 @@ export const CalendarScreen = ({ navigation, route: { params } }) => {
         }
     };
 
-    const openPatternEditor = () =>
-        runWithPremium(PREMIUM_FEATURES.SHIFT_PATTERNS, () => navigation.navigate(ROUTES.PATTERN_EDITOR));
-
     return (
         <ScreenLayout footer={quickAdd.isActive && <QuickAddBar quickAdd={quickAdd} types={types} />}>
             <QueryContent query={query}>
@@ -66,21 +60,7 @@ export const CalendarScreen = ({ navigation, route: { params } }) => {
                                 onPressDate={quickAdd.isActive ? quickAdd.toggleDate : openDate}
                             />
                             {!quickAdd.isActive && (
-                                <ButtonRow>
-                                    <Button
-                                        variant="secondary"
-                                        icon="gesture-tap"
-                                        label={t('calendar.quickAdd.start')}
-                                        onPress={() => quickAdd.selectType(types[0].id)}
-                                    />
-                                    <Button
-                                        variant="secondary"
-                                        icon={isPremium ? 'repeat' : 'lock-outline'}
-                                        label={t('calendar.applyPattern')}
-                                        accessibilityHint={isPremium ? undefined : t('states.locked')}
-                                        onPress={openPatternEditor}
-                                    />
-                                </ButtonRow>
+                                <EntryActions onStartQuickAdd={() => quickAdd.selectType(types[0].id)} />
                             )}
                         </Section>
                         <MonthSummary month={shiftMonth.month} summary={shiftMonth.summary} />
@@ -102,6 +82,7 @@ export const CalendarScreen = ({ navigation, route: { params } }) => {
                     </>
                 )}
             </QueryContent>
+            <CalendarPdfAction month={month} />
         </ScreenLayout>
     );
 };

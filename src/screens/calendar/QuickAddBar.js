@@ -1,11 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useOverlappingEntries } from '../../hooks/calendar/useOverlappingEntries';
-import { useStableCallback } from '../../hooks/calendar/useStableCallback';
 import { spacing } from '../../theme/tokens';
 import { formatDayAndMonth } from '../../utils/dateFormat';
 import { ShiftTypeChip } from './ShiftTypeChip';
@@ -16,17 +14,15 @@ export const QuickAddBar = ({ quickAdd, types }) => {
     const count = quickAdd.addedEntries.length;
     const lastEntry = quickAdd.addedEntries[count - 1];
     const hasOverlap = useOverlappingEntries(lastEntry).length > 0;
-    const finish = useStableCallback(quickAdd.finish);
+    const { finish } = quickAdd;
 
-    useFocusEffect(
-        useCallback(() => {
-            const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-                finish();
-                return true;
-            });
-            return () => subscription.remove();
-        }, [finish]),
-    );
+    useEffect(() => {
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            finish();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [finish]);
 
     return (
         <>

@@ -66,6 +66,16 @@ const ShiftForm = ({ entry, date, types }) => {
 
     return (
         <ScreenLayout footer={footer}>
+            {entry && (
+                <ListSection>
+                    <ListRow
+                        icon="swap-horizontal"
+                        title={t('calendar.swap.title')}
+                        subtitle={t('calendar.swap.summary')}
+                        onPress={() => saveAndLeave(openSwap)}
+                    />
+                </ListSection>
+            )}
             <ShiftTypeField
                 types={form.selectableTypes}
                 typeId={form.inputs.typeId}
@@ -84,16 +94,6 @@ const ShiftForm = ({ entry, date, types }) => {
                 />
                 <TextField label={t('calendar.editor.note')} multiline {...form.getFieldProps('note')} />
             </Card>
-            {entry && (
-                <ListSection>
-                    <ListRow
-                        icon="swap-horizontal"
-                        title={t('calendar.swap.title')}
-                        subtitle={t('calendar.swap.summary')}
-                        onPress={() => saveAndLeave(openSwap)}
-                    />
-                </ListSection>
-            )}
             {entry && (
                 <HeaderAction icon="trash-can-outline" label={t('actions.delete')} onPress={deleteAndLeave} />
             )}

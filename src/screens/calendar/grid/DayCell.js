@@ -88,5 +88,5 @@ const useStyles = createThemedStyles(colors => ({
     today: { fontFamily: fonts.bold },
     mark: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
     hours: { flexShrink: 1, lineHeight: 14 },
-    caption: { maxWidth: '100%', fontSize: 9.5, lineHeight: 12, letterSpacing: -0.2 },
+    caption: { maxWidth: '100%', fontSize: 9.5, lineHeight: 12, letterSpacing: -0.35 },
 }));

@@ -10,7 +10,7 @@ import { formatShortWeekday } from '../../../utils/dateFormat';
 import { DayCell } from './DayCell';
 
 // Fits a day with one entry, so the rows do not move under the finger during quick add.
-const WEEK_HEIGHT = 56;
+const WEEK_HEIGHT = 57;
 
 const WeekdayHeader = memo(() => {
     const styles = useStyles();
@@ -80,12 +80,12 @@ const useStyles = createThemedStyles(colors => ({
     header: { flexDirection: 'row', paddingTop: spacing.sm, paddingBottom: spacing.xs },
     weekday: { flex: 1 },
     week: { flexDirection: 'row' },
-    day: { flex: 1, paddingHorizontal: 0.5, paddingVertical: 1 },
+    day: { flex: 1, paddingHorizontal: 0.5, paddingVertical: 1.5 },
     leave: {
         position: 'absolute',
-        top: 1,
+        top: 0.5,
         right: 0,
-        bottom: 1,
+        bottom: 0.5,
         left: 0,
         backgroundColor: colors.successTint,
         borderColor: colors.success,

@@ -9,10 +9,11 @@ import { isReferenceValue, listDutyValueGroups } from '../../../domain/pay/dutyP
 import { formatMinutes } from '../../../utils/numberFormat';
 
 // Says why the payable hours differ from the entered ones.
-const buildExplanation = (t, { payable, minutesByCountsAs, titleGroup }) => {
+const buildExplanation = (t, { payable, hasPayableHours, minutesByCountsAs, titleGroup }) => {
     const { workSchedule, overlapMinutes, shortOnCallMinutes } = payable;
     return [
-        isReferenceValue(titleGroup) && t('calculators.notes.police'),
+        isReferenceValue(titleGroup) &&
+            t(hasPayableHours ? 'calculators.notes.police' : 'calendar.summary.policeFixedPay'),
         workSchedule === 'daytime' && minutesByCountsAs.shift > 0 && t('calendar.summary.unpaidShifts'),
         overlapMinutes > 0 && t('calendar.summary.overlap', { duration: formatMinutes(overlapMinutes) }),
         shortOnCallMinutes > 0 &&
