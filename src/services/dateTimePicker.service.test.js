@@ -151,7 +151,7 @@ describeOnIos('on iOS', () => {
         expect(onConfirm.mock.calls).toEqual([['1994-09-15']]);
     });
 
-    test('confirms a time', async () => {
+    test('confirms a time after midnight', async () => {
         await renderPicker({ mode: 'time', value: '08:00' });
 
         select('2026-01-15T00:30');
