@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { MonthSelector } from '../../../components/MonthSelector';
 import { TextLink } from '../../../components/TextLink';
 import { useToday } from '../../../context/TodayContext';
+import { useMonthSwipe } from '../../../hooks/calendar/useMonthSwipe';
 import { useStableCallback } from '../../../hooks/calendar/useStableCallback';
 import { createThemedStyles } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import { addMonths, getMonth } from '../../../utils/dates';
 import { MonthGrid } from './MonthGrid';
-import { MonthSwipeArea } from './MonthSwipeArea';
 
 // On a narrower screen the card spans the full width, so that a day stays 44 dp wide.
 const MIN_INSET_SCREEN_WIDTH = 356;
@@ -22,8 +24,9 @@ export const MonthCard = ({ shiftMonth, hasEmptyHint, onChangeMonth, onPressDate
     const currentMonth = getMonth(useToday());
     const isNarrow = useWindowDimensions().width < MIN_INSET_SCREEN_WIDTH;
     const { month, entriesByDate, leaves } = shiftMonth;
-    const handleSwipe = useStableCallback(step => onChangeMonth(addMonths(month, step)));
-    const handlePressDate = useStableCallback(onPressDate);
+    const { gesture, dragStyle, isDragging } = useMonthSwipe(step => onChangeMonth(addMonths(month, step)));
+    // Releasing a drag over a day is not a tap on it.
+    const handlePressDate = useStableCallback(date => !isDragging() && onPressDate(date));
 
     return (
         <Card style={isNarrow && styles.fullWidth}>
@@ -37,14 +40,16 @@ export const MonthCard = ({ shiftMonth, hasEmptyHint, onChangeMonth, onPressDate
                     )}
                 </MonthSelector>
             </View>
-            <MonthSwipeArea onSwipe={handleSwipe}>
-                <MonthGrid
-                    month={month}
-                    entriesByDate={entriesByDate}
-                    leaves={leaves}
-                    onPressDate={handlePressDate}
-                />
-            </MonthSwipeArea>
+            <GestureDetector gesture={gesture} touchAction="pan-y">
+                <Animated.View style={dragStyle}>
+                    <MonthGrid
+                        month={month}
+                        entriesByDate={entriesByDate}
+                        leaves={leaves}
+                        onPressDate={handlePressDate}
+                    />
+                </Animated.View>
+            </GestureDetector>
             {hasEmptyHint && (
                 <View style={styles.hint}>
                     <Icon name="gesture-tap" size={20} color="accent" />
