@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -32,7 +32,8 @@ const DataProviders = ({ services, children }) => {
 };
 
 const InterfaceProviders = ({ theme, children }) => (
-    <GestureHandlerRootView>
+    // The background covers Android's launch logo, which would otherwise show during screen transitions.
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.navigation.colors.background }]}>
         <SafeAreaProvider>
             <PaperProvider theme={theme.paper}>
                 <StatusBar barStyle={theme.paper.dark ? 'light-content' : 'dark-content'} />
@@ -61,3 +62,5 @@ export const App = ({ services }) => {
         </DataProviders>
     );
 };
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Platform, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,8 @@ import { IconButton } from './IconButton';
 import { ToastHost } from './ToastHost';
 
 const ANIMATION_DURATION_MS = 200;
+// onModalHide fires before UIKit has dismissed the modal, and iOS drops a modal that is presented in between.
+const DISMISS_DELAY_MS = Platform.select({ ios: 100, default: 0 });
 
 /**
  * A modal sheet. Its children mount when it opens and unmount after it has closed, when onClosed is called; open
@@ -25,6 +28,13 @@ export const BottomSheet = ({ isVisible, title, subtitle, footer, isFlush, onClo
     const insets = useSafeAreaInsets();
     const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
     const { hasSlot, releaseSlot } = useSheetSlot(isVisible);
+
+    // KeyboardAvoidingView does not learn of a keyboard that was open before it mounted.
+    useEffect(() => {
+        if (isVisible) {
+            Keyboard.dismiss();
+        }
+    }, [isVisible]);
 
     if (!hasSlot) {
         return null;
@@ -53,7 +63,7 @@ export const BottomSheet = ({ isVisible, title, subtitle, footer, isFlush, onClo
             onBackdropPress={onClose}
             onBackButtonPress={onClose}
             onModalWillHide={Keyboard.dismiss}
-            onModalHide={handleClosed}
+            onModalHide={() => setTimeout(handleClosed, DISMISS_DELAY_MS)}
         >
             <KeyboardAvoidingView
                 behavior="padding"

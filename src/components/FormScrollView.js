@@ -1,5 +1,5 @@
-import { createContext, useCallback, useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, TextInput } from 'react-native';
+import { createContext, useCallback, useRef } from 'react';
+import { ScrollView } from 'react-native';
 import { spacing } from '../theme/tokens';
 
 // Leaves room for the label above a field and the error below it.
@@ -8,10 +8,13 @@ const FIELD_MARGIN = spacing.xxl;
 /** Provides scrollToView(view), which scrolls just far enough to show `view`. */
 export const ScrollToViewContext = createContext(() => {});
 
-/** A ScrollView that keeps the focused field visible when the keyboard opens. */
+/** Provides the ref in which an input of the nearest FormScrollView stores itself while it has the focus. */
+export const FocusedInputContext = createContext({ current: null });
+
+/** A ScrollView that keeps the focused field visible when the keyboard takes part of its height. */
 export const FormScrollView = ({ children, ...scrollViewProps }) => {
     const scrollView = useRef(null);
-
+    const focusedInput = useRef(null);
     const viewport = useRef({ top: 0, height: 0 });
 
     const scrollToView = useCallback(view => {
@@ -22,32 +25,29 @@ export const FormScrollView = ({ children, ...scrollViewProps }) => {
         });
     }, []);
 
-    useEffect(() => {
-        // measureLayout does not call back for an input outside this ScrollView, such as one on another screen.
-        const subscription = Keyboard.addListener('keyboardDidShow', () => {
-            const focusedInput = TextInput.State.currentlyFocusedInput();
-            if (focusedInput) {
-                scrollToView(focusedInput);
-            }
-        });
-        return () => subscription.remove();
-    }, [scrollToView]);
+    const handleLayout = event => {
+        const { height } = event.nativeEvent.layout;
+        const hasShrunk = height < viewport.current.height;
+        viewport.current.height = height;
+        if (hasShrunk && focusedInput.current) {
+            scrollToView(focusedInput.current);
+        }
+    };
 
     return (
         <ScrollView
             ref={scrollView}
-
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={32}
-            onLayout={event => {
-                viewport.current.height = event.nativeEvent.layout.height;
-            }}
+            onLayout={handleLayout}
             onScroll={event => {
                 viewport.current.top = event.nativeEvent.contentOffset.y;
             }}
             {...scrollViewProps}
         >
-            <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+            <ScrollToViewContext value={scrollToView}>
+                <FocusedInputContext value={focusedInput}>{children}</FocusedInputContext>
+            </ScrollToViewContext>
         </ScrollView>
     );
 };

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useBottomInset } from '../hooks/useBottomInset';
 import { createThemedStyles } from '../theme/theme';
 import { radius, sizes, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -55,7 +55,8 @@ export const ToastHost = () => (
         config={toastConfig}
         type="message"
         position="bottom"
-        bottomOffset={BOTTOM_OFFSET + useSafeAreaInsets().bottom}
+        avoidKeyboard={false}
+        bottomOffset={BOTTOM_OFFSET + useBottomInset()}
     />
 );
 

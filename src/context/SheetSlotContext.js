@@ -1,6 +1,6 @@
 // iOS presents one modal per parent and silently drops one that opens while another is closing. Sibling sheets
 // therefore share a slot: a sheet waits for it and frees it after closing. A sheet's children get their own slot.
-import { createContext, useContext, useEffect, useId, useMemo, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useId, useMemo, useState } from 'react';
 
 const SheetSlotContext = createContext(null);
 
@@ -21,7 +21,12 @@ export const useSheetSlot = isRequested => {
         }
     }, [id, isRequested, ownerId, setOwnerId]);
 
-    useEffect(() => () => setOwnerId(currentId => (currentId === id ? null : currentId)), [id, setOwnerId]);
+    const releaseSlot = useCallback(
+        () => setOwnerId(currentId => (currentId === id ? null : currentId)),
+        [id, setOwnerId],
+    );
 
-    return { hasSlot: ownerId === id, releaseSlot: () => setOwnerId(null) };
+    useEffect(() => releaseSlot, [releaseSlot]);
+
+    return { hasSlot: ownerId === id, releaseSlot };
 };

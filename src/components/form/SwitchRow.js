@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useColors } from '../../theme/theme';
 import { ListRow } from '../ListRow';
@@ -9,12 +10,17 @@ export const SwitchRow = memo(({ label, hint, value, onChange }) => {
         <Switch
             aria-label={label}
             value={value}
-            color={colors.accentFill}
+            color={colors.onFill}
             thumbColor={colors.onFill}
-            activeThumbColor={colors.onFill}
+
             trackColor={{ false: colors.textTertiary, true: colors.accentFill }}
             onValueChange={onChange}
         />
     );
-    return <ListRow title={label} subtitle={hint} trailing={control} />;
+    // The whole row is the touch target, and the switch alone is the accessible control.
+    return (
+        <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+            <ListRow title={label} subtitle={hint} trailing={control} />
+        </Pressable>
+    );
 });

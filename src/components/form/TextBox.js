@@ -1,16 +1,30 @@
+import { useContext, useRef } from 'react';
 import { TextInput as NativeTextInput, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { createThemedStyles } from '../../theme/theme';
 import { MAX_FONT_SCALE, fonts, radius, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
+import { FocusedInputContext } from '../FormScrollView';
 
 /** The bordered input inside TextField and NumberRow. `unit` follows the text. */
 export const TextBox = ({ label, unit, hasError, isNumeric, multiline, onChange, style, ...inputProps }) => {
     const styles = useStyles();
+    const box = useRef(null);
+    const focusedInput = useContext(FocusedInputContext);
+
+    const handleFocus = () => {
+        focusedInput.current = box.current;
+    };
+
+    const handleBlur = () => {
+        if (focusedInput.current === box.current) {
+            focusedInput.current = null;
+        }
+    };
 
     // Paper draws the outline and its focus and error states. Its own input style assumes a floating label.
     const renderInput = nativeProps => (
-        <View style={styles.content}>
+        <View ref={box} collapsable={false} style={styles.content}>
             <NativeTextInput
                 {...nativeProps}
                 style={[styles.input, isNumeric && styles.numeric, multiline && styles.multiline]}
@@ -35,6 +49,8 @@ export const TextBox = ({ label, unit, hasError, isNumeric, multiline, onChange,
             style={style}
             render={renderInput}
             onChangeText={onChange}
+            onFocus={handleFocus}
+            onBlur={handleBlur}
             {...inputProps}
         />
     );
