@@ -47,8 +47,8 @@ describe('comparisons', () => {
 });
 
 describe('payslip check', () => {
-    // 48 hours at 100 times the salary coefficient, less stamp tax.
-    const ESTIMATE = '₺ESTIMATE';
+    // 48 hours (7,562.46) plus the increase on 24 night hours (378.12), less stamp tax (60.27).
+    const ESTIMATE = '₺7.880,31';
     const TWO_DUTIES = { shift_entries: buildDutyRows(['2026-09-08', '2026-09-15']) };
     const OCTOBER = {
         '2026-10': {
@@ -97,7 +97,7 @@ describe('payslip check', () => {
 
         expect(screen.getByText(ESTIMATE)).toBeOnTheScreen();
         expect(screen.getByText('Tahminden az')).toBeOnTheScreen();
-        expect(screen.getByText('−₺DIFFERENCE')).toBeOnTheScreen();
+        expect(screen.getByText('−₺880,31')).toBeOnTheScreen();
     });
 
     test('opens the correction petition with the payment type and period but no amount', async () => {

@@ -7,6 +7,9 @@ import { formatMonth } from '../../utils/dateFormat';
 import { formatMoney } from '../../utils/numberFormat';
 import { formatChangeBase, formatSalaryChange, getChangeColor } from '../../utils/salaryFormat';
 
+// From here on, an amount in the result type is wider than a narrow phone with large text.
+const LONG_AMOUNT_KURUS = 1_000_000_00;
+
 const describeChange = (t, change) => {
     if (!change) {
         return { text: t('salary.change.firstRecord') };
@@ -32,7 +35,9 @@ export const NetSummary = ({ salaryMonth, change }) => {
                 </AppText>
                 {salaryMonth.isRaiseMonth && <Tag label={t('salary.raiseTag')} />}
             </View>
-            <AppText variant="result">{formatMoney(salaryMonth.netKurus)}</AppText>
+            <AppText variant={salaryMonth.netKurus < LONG_AMOUNT_KURUS ? 'result' : 'figure'}>
+                {formatMoney(salaryMonth.netKurus)}
+            </AppText>
             <View style={styles.line}>
                 <AppText variant="secondary" color="textSecondary" style={styles.text}>
                     {text}
