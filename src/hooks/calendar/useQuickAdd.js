@@ -5,14 +5,14 @@ import { getTypeDefaults } from '../../domain/shifts/shiftTypes';
 import { useDeleteShiftEntry, useSaveShiftEntry } from './useShiftMutations';
 
 /**
- * Quick add is active while `typeId` is set. toggleDate adds an entry of that type, or removes the one that it
+ * Quick add is active while `type` is set. toggleDate adds an entry of that type, or removes the one that it
  * added to that date; it never removes any other entry. Each call writes at once.
  */
-export const useQuickAdd = types => {
+export const useQuickAdd = () => {
     const { createId } = useServices();
     const saveEntry = useSaveShiftEntry();
     const deleteEntry = useDeleteShiftEntry();
-    const [typeId, setTypeId] = useState(null);
+    const [type, setType] = useState(null);
     const [addedEntries, setAddedEntries] = useState([]);
     // Updated before each write, so a tap that arrives before the previous write ends already sees its effect.
     const expectedEntries = useRef([]);
@@ -43,16 +43,12 @@ export const useQuickAdd = types => {
 
     const toggleDate = async date => {
         const addedEntry = expectedEntries.current.find(
-            entry => entry.date === date && entry.typeId === typeId,
+            entry => entry.date === date && entry.typeId === type.id,
         );
         if (addedEntry) {
             await removeEntry(addedEntry);
         } else {
-            await addEntry({
-                id: createId(),
-                date,
-                ...getTypeDefaults(types.find(type => type.id === typeId)),
-            });
+            await addEntry({ id: createId(), date, ...getTypeDefaults(type) });
         }
         setAddedEntries(expectedEntries.current);
     };
@@ -60,11 +56,11 @@ export const useQuickAdd = types => {
     const finish = useCallback(() => {
         expectedEntries.current = [];
         setAddedEntries([]);
-        setTypeId(null);
+        setType(null);
     }, []);
 
     // Other screens can change the added entries and the types, so leaving the screen finishes quick add.
     useFocusEffect(useCallback(() => finish, [finish]));
 
-    return { isActive: typeId !== null, typeId, addedEntries, selectType: setTypeId, toggleDate, finish };
+    return { isActive: type !== null, type, addedEntries, selectType: setType, toggleDate, finish };
 };

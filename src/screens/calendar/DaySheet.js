@@ -10,8 +10,8 @@ import { ROUTES } from '../../config/routes';
 import { getHoliday } from '../../domain/holidays';
 import { findLeaveOnDate } from '../../domain/shifts/requiredHours';
 import { formatDateRange, formatDayWithWeekday } from '../../utils/dateFormat';
+import { formatHolidayName } from '../../utils/holidayFormat';
 import { ShiftEntryRow } from './ShiftEntryRow';
-import { formatHolidayName } from './shiftText';
 
 /** Lists the leave and the entries of `date`. */
 export const DaySheet = ({ isVisible, date, shiftMonth, onClose }) => {

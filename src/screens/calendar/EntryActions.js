@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -9,7 +10,7 @@ import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { spacing } from '../../theme/tokens';
 
 /** The two ways to add many entries at once. */
-export const EntryActions = ({ onStartQuickAdd }) => {
+export const EntryActions = memo(({ onStartQuickAdd }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { isPremium, runWithPremium } = usePremiumGate();
@@ -36,7 +37,7 @@ export const EntryActions = ({ onStartQuickAdd }) => {
             />
         </ButtonRow>
     );
-};
+});
 
 // Narrower padding keeps both buttons on one line at 320 dp.
 const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.sm } });

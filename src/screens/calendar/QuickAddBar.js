@@ -47,8 +47,8 @@ export const QuickAddBar = ({ quickAdd, types }) => {
                         <ShiftTypeChip
                             key={type.id}
                             type={type}
-                            isSelected={type.id === quickAdd.typeId}
-                            onPress={() => quickAdd.selectType(type.id)}
+                            isSelected={type.id === quickAdd.type.id}
+                            onSelect={quickAdd.selectType}
                         />
                     ))}
                 </View>

@@ -1,11 +1,12 @@
+import { memo } from 'react';
 import { Chip } from '../../components/Chip';
 import { ShiftTypeDot } from '../../components/shifts/ShiftTypeDot';
 
-export const ShiftTypeChip = ({ type, isSelected, onPress }) => (
+export const ShiftTypeChip = memo(({ type, isSelected, onSelect }) => (
     <Chip
         label={type.name}
         leading={<ShiftTypeDot color={type.color} />}
         isSelected={isSelected}
-        onPress={onPress}
+        onPress={() => onSelect(type)}
     />
-);
+));

@@ -2,6 +2,7 @@ import { getHoliday } from '../../domain/holidays';
 import { getShiftMinutes, isOvernightShift } from '../../domain/shifts/shiftTime';
 import { translate } from '../../locales/i18n';
 import { formatWeekday } from '../../utils/dateFormat';
+import { formatHolidayName } from '../../utils/holidayFormat';
 import { formatMinutes } from '../../utils/numberFormat';
 
 /** '20:00–08:00' */
@@ -12,12 +13,6 @@ export const formatShiftDuration = shift =>
     translate(isOvernightShift(shift) ? 'calendar.duration.overnight' : 'calendar.duration.sameDay', {
         duration: formatMinutes(getShiftMinutes(shift)),
     });
-
-/** 'Cumhuriyet Bayramı arifesi' */
-export const formatHolidayName = ({ key, isEve }) => {
-    const name = translate(`holidays.${key}`);
-    return isEve ? translate('holidays.eveOf', { name }) : name;
-};
 
 /** 'Perşembe · Cumhuriyet Bayramı', or the weekday alone. */
 export const formatDayDetail = date => {

@@ -21,7 +21,7 @@ export const ShiftTypeField = memo(({ types, typeId, onSelect }) => {
                         key={type.id}
                         type={type}
                         isSelected={type.id === typeId}
-                        onPress={() => onSelect(type)}
+                        onSelect={onSelect}
                     />
                 ))}
             </ChipGroup>

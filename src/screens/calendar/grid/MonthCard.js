@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -18,7 +19,7 @@ import { MonthGrid } from './MonthGrid';
 // On a narrower screen the card spans the full width, so that a day stays 44 dp wide.
 const MIN_INSET_SCREEN_WIDTH = 356;
 
-export const MonthCard = ({ shiftMonth, hasEmptyHint, onChangeMonth, onPressDate }) => {
+export const MonthCard = memo(({ shiftMonth, hasEmptyHint, onChangeMonth, onPressDate }) => {
     const { t } = useTranslation();
     const styles = useStyles();
     const currentMonth = getMonth(useToday());
@@ -60,7 +61,7 @@ export const MonthCard = ({ shiftMonth, hasEmptyHint, onChangeMonth, onPressDate
             )}
         </Card>
     );
-};
+});
 
 const useStyles = createThemedStyles(colors => ({
     fullWidth: {

@@ -1,20 +1,13 @@
 import { getShiftMinutes } from '../../../domain/shifts/shiftTime';
 import { translate } from '../../../locales/i18n';
 import { formatDayWithWeekday } from '../../../utils/dateFormat';
+import { formatHolidayKind, formatHolidayName } from '../../../utils/holidayFormat';
 import { formatMinutes } from '../../../utils/numberFormat';
-import { formatHolidayName } from '../shiftText';
-
-const getHolidayKind = ({ isEve, isBayram }) => {
-    if (isEve) {
-        return 'eve';
-    }
-    return isBayram ? 'bayram' : 'holiday';
-};
 
 /** Returns the { text, color } of a cell's last line, which says in a word what its colour means, or null. */
 export const getDayCaption = ({ entries, holiday, isOnLeave }) => {
     if (holiday) {
-        return { text: translate(`calendar.day.${getHolidayKind(holiday)}`), color: 'danger' };
+        return { text: formatHolidayKind(holiday), color: 'danger' };
     }
     if (isOnLeave) {
         return { text: translate('calendar.day.leave'), color: 'success' };
