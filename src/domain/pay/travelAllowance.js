@@ -4,7 +4,7 @@ import { sumBy } from '../../utils/collections';
 import { applyRate, roundKurus, toKurus } from './arithmetic';
 import { DEDUCTION_RULES, buildBreakdown } from './breakdown';
 
-export const FULL_RATE_DAY_COUNT = 90;
+const FULL_RATE_DAY_COUNT = 90;
 export const MAX_TRAVEL_DAY_COUNT = 180;
 export const PART_DAY_THIRDS = [0, 1, 2];
 export const TRAVEL_VALUE_GROUPS = ['budget', 'tax'];
@@ -15,6 +15,9 @@ const LODGING_TIERS = [
     { firstNight: 11, lastNight: 90 },
     { firstNight: 91, lastNight: 180 },
 ];
+
+export const exceedsTravelDayLimit = ({ dayCount, partDayThirds }) =>
+    dayCount + partDayThirds / 3 > MAX_TRAVEL_DAY_COUNT;
 
 export const getDailyAllowanceKurus = (allowanceGrade, coefficientSet) =>
     toKurus(coefficientSet.dailyAllowance[allowanceGrade]);
@@ -53,7 +56,7 @@ const listLodgingLines = (nightCount, nightlyCostKurus, caps) =>
 export const calculateTravelAllowance = (input, coefficientSet) => {
     const { allowanceGrade = 'grade5To15', dayCount = 0, partDayThirds = 0 } = input;
     const { transportKurus = 0, nightCount = 0, nightlyCostKurus = 0 } = input;
-    if (dayCount + partDayThirds / 3 > MAX_TRAVEL_DAY_COUNT) {
+    if (exceedsTravelDayLimit({ dayCount, partDayThirds })) {
         throw new RangeError(
             `dayCount ${dayCount} with partDayThirds ${partDayThirds} exceeds ${MAX_TRAVEL_DAY_COUNT} days`,
         );

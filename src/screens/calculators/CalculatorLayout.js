@@ -5,7 +5,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { useShowToast } from '../../context/ToastContext';
 import { useReopenedCalculation } from '../../hooks/calculators/useCalculatorForm';
 import { useSaveCalculation } from '../../hooks/calculators/useSaveCalculation';
-import { formatResult } from './formatResult';
+import { formatResult } from './calculatorFormat';
 import { ResultBar } from './ResultBar';
 import { SaveCalculationSheet } from './SaveCalculationSheet';
 
@@ -13,8 +13,8 @@ import { SaveCalculationSheet } from './SaveCalculationSheet';
  * The frame of a calculator: its fields and breakdown, with the live result and Save in the bottom bar.
  *
  * `form` comes from useCalculatorForm. `result` is { amountKurus } or { dayCount }, or null while there is none;
- * Save then shows the field errors, or `noResultMessage` if the fields are valid. `inputs` is what Save stores, in
- * the format of domain/savedCalculations.js.
+ * Save then shows the field errors, or `noResultMessage` if the fields are valid, as it does for a zero amount.
+ * `inputs` is what Save stores, in the format of domain/savedCalculations.js.
  */
 export const CalculatorLayout = ({
     type,
@@ -29,6 +29,7 @@ export const CalculatorLayout = ({
     const { t } = useTranslation();
     const showToast = useShowToast();
     const isReopened = Boolean(useReopenedCalculation());
+    const canSave = Boolean(result) && result.amountKurus !== 0;
     const value = result ? formatResult(result) : undefined;
     const { requestSave, sheetProps } = useSaveCalculation({
         type,
@@ -41,7 +42,7 @@ export const CalculatorLayout = ({
     const handleSave = () => {
         Keyboard.dismiss();
         form.submit(() =>
-            result
+            canSave
                 ? requestSave()
                 : showToast({ message: noResultMessage ?? t('calculators.noResult'), tone: 'neutral' }),
         );

@@ -1,0 +1,5 @@
+import { formatHoursInput } from '../../utils/numberFormat';
+
+/** Returns the form input of each of `fields`: its value in `hours` as text, or empty text. */
+export const buildHourInputs = (fields, hours = {}) =>
+    Object.fromEntries(fields.map(field => [field, hours[field] ? formatHoursInput(hours[field]) : '']));

@@ -1,0 +1,6 @@
+import { ListRow } from '../../components/ListRow';
+
+/** An accent-coloured row that acts in place instead of opening a screen. */
+export const ActionRow = ({ icon = 'plus', label, onPress }) => (
+    <ListRow icon={icon} color="accent" title={label} trailingIcon={null} onPress={onPress} />
+);

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { TITLE_GROUP_OPTIONS } from '../../components/form/profileOptions';
+import { SelectField } from '../../components/form/SelectField';
+import { TaxBracketControl } from '../../components/form/TaxBracketControl';
+import { InlineAlert } from '../../components/InlineAlert';
+import { useSettings } from '../../context/SettingsContext';
+import { useToday } from '../../context/TodayContext';
+import { DUTY_RULES, buildDutyInputs, validateDuty } from '../../domain/calculators/dutyForm';
+import { getCoefficientSet } from '../../domain/coefficients';
+import { calculateDutyPay, isReferenceValue, listDutyValueGroups } from '../../domain/pay/dutyPay';
+import { getPayProfile, isHealthTitleGroup } from '../../domain/profile';
+import { useCalculatorForm } from '../../hooks/calculators/useCalculatorForm';
+import { getMonth } from '../../utils/dates';
+import { DutyHoursSection } from './DutyHoursSection';
+import { PayCalculatorLayout } from './PayCalculatorLayout';
+import { SchoolDutyNotice } from './SchoolDutyNotice';
+
+const TOTAL_HOUR_FIELDS = ['dutyHours', 'onCallHours', 'schoolDutyHours'];
+
+/** The optional route params { month, hours } fill the form, as the calendar's summary does. */
+export const DutyScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const today = useToday();
+    const form = useCalculatorForm({
+        rules: DUTY_RULES,
+        validate: validateDuty,
+        defaultInputs: buildDutyInputs(
+            getPayProfile(useSettings()),
+            route.params?.month ?? getMonth(today),
+            route.params?.hours,
+        ),
+    });
+    const { month, titleGroup, schoolDutyHours } = form.inputs;
+    const coefficientSet = getCoefficientSet(month);
+    const pay = coefficientSet && form.values && calculateDutyPay(form.values, coefficientSet);
+    const hasIncomeTax = !isHealthTitleGroup(titleGroup) || schoolDutyHours !== '';
+
+    return (
+        <PayCalculatorLayout
+            type="duty"
+            form={form}
+            pay={pay}
+            valueGroups={listDutyValueGroups(form.values ?? { titleGroup })}
+            hourFields={TOTAL_HOUR_FIELDS}
+            resultLabel={isReferenceValue(titleGroup) ? t('calculators.referenceValue') : undefined}
+            footnote={t(hasIncomeTax ? 'calculators.notes.taxExemption' : 'calculators.notes.healthDuty')}
+        >
+            <SelectField
+                {...form.getFieldProps('titleGroup')}
+                label={t('profileFields.titleGroup')}
+                options={TITLE_GROUP_OPTIONS}
+            />
+            <DutyHoursSection form={form} />
+            <SchoolDutyNotice month={month} pay={pay} />
+            {isReferenceValue(titleGroup) && (
+                <InlineAlert tone="neutral" message={t('calculators.notes.police')} />
+            )}
+            {hasIncomeTax && <TaxBracketControl {...form.getFieldProps('taxBracket')} month={month} />}
+        </PayCalculatorLayout>
+    );
+};

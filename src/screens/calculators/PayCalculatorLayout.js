@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { InlineAlert } from '../../components/InlineAlert';
+import { OutdatedBanner } from '../../components/pay/OutdatedBanner';
+import { PayBreakdown } from '../../components/pay/PayBreakdown';
+import { PeriodFootnote } from '../../components/pay/PeriodFootnote';
+import { FIRST_COEFFICIENT_MONTH } from '../../domain/coefficients';
+import { sumHours } from '../../domain/pay/arithmetic';
+import { formatMonth } from '../../utils/dateFormat';
+import { getYear } from '../../utils/dates';
+import { formatHours } from '../../utils/numberFormat';
+import { CalculatorLayout } from './CalculatorLayout';
+import { EmptyBreakdown } from './EmptyBreakdown';
+
+/**
+ * A CalculatorLayout for pay that depends on the dated values of the form's month. `pay` is null for invalid input
+ * and before the first period, when the total of `hourFields` shows in place of an amount.
+ */
+export const PayCalculatorLayout = ({
+    type,
+    form,
+    pay,
+    valueGroups,
+    hourFields = [],
+    resultLabel,
+    footnote,
+    children,
+}) => {
+    const { t } = useTranslation();
+    const { month } = form.inputs;
+    const hasRates = month >= FIRST_COEFFICIENT_MONTH;
+    const noRatesMessage = hasRates
+        ? undefined
+        : t('calculators.noRates', { year: getYear(FIRST_COEFFICIENT_MONTH) });
+    const totalHours = form.values ? sumHours(hourFields.map(field => form.values[field])) : 0;
+    const hasBreakdown = pay?.earnings.length > 0;
+
+    return (
+        <CalculatorLayout
+            type={type}
+            form={form}
+            result={pay && { amountKurus: pay.netKurus }}
+            resultLabel={resultLabel ?? t('calculators.estimatedNet')}
+            noResultMessage={noRatesMessage}
+            defaultTitle={t('calculators.defaultTitle', {
+                tool: t(`tools.${type}`),
+                month: formatMonth(month),
+            })}
+        >
+            <OutdatedBanner month={month} valueGroups={valueGroups} />
+            {!hasRates && (
+                <InlineAlert
+                    tone="neutral"
+                    title={totalHours > 0 && t('calculators.totalHours', { hours: formatHours(totalHours) })}
+                    message={noRatesMessage}
+                />
+            )}
+            {children}
+            {hasBreakdown && <PayBreakdown pay={pay} totalLabel={resultLabel} />}
+            {hasRates && !hasBreakdown && (
+                <EmptyBreakdown form={form} message={t(`calculators.${type}.empty`)} />
+            )}
+            <PeriodFootnote month={month} valueGroups={valueGroups} note={footnote} />
+        </CalculatorLayout>
+    );
+};

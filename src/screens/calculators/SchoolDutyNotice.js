@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { InlineAlert } from '../../components/InlineAlert';
+import { getCoefficientSet } from '../../domain/coefficients';
+import { getSchoolDutyHourLimit } from '../../domain/pay/extraLessonPay';
+
+/** Warns when the school duty line of `pay` has more hours than `month` can pay. */
+export const SchoolDutyNotice = ({ month, pay }) => {
+    const { t } = useTranslation();
+    const line = pay?.earnings.find(({ key }) => key === 'schoolDutyHours');
+    if (!line) {
+        return null;
+    }
+    const coefficientSet = getCoefficientSet(month);
+    const limit = getSchoolDutyHourLimit(month, coefficientSet);
+    const weeklyHours = coefficientSet.schoolDutyWeeklyHours;
+    return (
+        line.hours > limit && (
+            <InlineAlert message={t('calculators.notes.schoolDutyLimit', { weeklyHours, limit })} />
+        )
+    );
+};

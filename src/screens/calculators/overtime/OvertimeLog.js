@@ -1,0 +1,60 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListSection } from '../../../components/ListSection';
+import { MonthSelector } from '../../../components/MonthSelector';
+import { QueryContent } from '../../../components/QueryContent';
+import { useToday } from '../../../context/TodayContext';
+import { getNewEntryDate } from '../../../domain/calculators/overtimeForm';
+import { useOvertimeMonth } from '../../../hooks/calculators/useOvertime';
+import { useOvertimeRateForm } from '../../../hooks/calculators/useOvertimeRateForm';
+import { getMonth } from '../../../utils/dates';
+import { ActionRow } from '../ActionRow';
+import { OvertimeEntryRows } from './OvertimeEntryRows';
+import { OvertimeEntrySheet } from './OvertimeEntrySheet';
+import { OvertimeLayout } from './OvertimeLayout';
+
+const MonthLog = ({ overtimeMonth, onChangeMonth }) => {
+    const { t } = useTranslation();
+    const today = useToday();
+    const { form, rateProps } = useOvertimeRateForm(overtimeMonth);
+    // Each opening gets a new key, so the sheet's form starts from its entry.
+    const [editor, setEditor] = useState({ key: 0, entry: null });
+    const { month, entries } = overtimeMonth;
+
+    const openEditor = useCallback(entry => setEditor(({ key }) => ({ key: key + 1, entry })), []);
+
+    const addEntry = () =>
+        form.submit(({ hourlyRate }) =>
+            openEditor({ date: getNewEntryDate(month, today), hourlyRateKurus: hourlyRate }),
+        );
+
+    return (
+        <OvertimeLayout
+            form={form}
+            rateProps={rateProps}
+            rateNote={entries.length > 0 && t('calculators.overtime.rateNote')}
+            month={month}
+            entries={entries}
+            monthRow={<MonthSelector month={month} onChange={onChangeMonth} />}
+        >
+            <ListSection title={t('calculators.overtime.entriesTitle')}>
+                <ActionRow label={t('calculators.overtime.addEntry')} onPress={addEntry} />
+                {entries.length > 0 && <OvertimeEntryRows entries={entries} onSelect={openEditor} />}
+            </ListSection>
+            {editor.entry && (
+                <OvertimeEntrySheet key={editor.key} entry={editor.entry} onSaved={onChangeMonth} />
+            )}
+        </OvertimeLayout>
+    );
+};
+
+/** The logged overtime, one month at a time. */
+export const OvertimeLog = ({ initialMonth }) => {
+    const today = useToday();
+    const [month, setMonth] = useState(initialMonth ?? getMonth(today));
+    return (
+        <QueryContent query={useOvertimeMonth(month)}>
+            {overtimeMonth => <MonthLog overtimeMonth={overtimeMonth} onChangeMonth={setMonth} />}
+        </QueryContent>
+    );
+};

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NumberRow } from '../../../components/form/NumberRow';
+import { ListSection } from '../../../components/ListSection';
+import { SourcesFootnote } from '../../../components/pay/SourcesFootnote';
+import { useToday } from '../../../context/TodayContext';
+import { RAISE_RULES, buildRaiseInputs } from '../../../domain/calculators/raiseForm';
+import { parsePercentInput } from '../../../domain/numberInput';
+import { AGREED_RAISES, calculateRaise, findPreviousAgreedRaise } from '../../../domain/pay/raise';
+import { useCalculatorForm } from '../../../hooks/calculators/useCalculatorForm';
+import { formatMonth } from '../../../utils/dateFormat';
+import { getMonth, getYear } from '../../../utils/dates';
+import { formatPercent } from '../../../utils/numberFormat';
+import { ActionRow } from '../ActionRow';
+import { CalculatorLayout } from '../CalculatorLayout';
+import { EmptyBreakdown } from '../EmptyBreakdown';
+import { InflationSheet } from './InflationSheet';
+import { RaiseBreakdown } from './RaiseBreakdown';
+import { RaisePresets } from './RaisePresets';
+
+const PRESETS = AGREED_RAISES.slice(-4);
+const PRESET_YEARS = { firstYear: getYear(PRESETS[0].month), lastYear: getYear(PRESETS.at(-1).month) };
+
+export const RaiseCalculator = ({ latestSalary }) => {
+    const { t } = useTranslation();
+    const today = useToday();
+    const defaultInputs = buildRaiseInputs(latestSalary?.netKurus);
+    const form = useCalculatorForm({ rules: RAISE_RULES, defaultInputs });
+    const [isInflationSheetVisible, setIsInflationSheetVisible] = useState(false);
+    const input = form.values && { ...form.values, currentNetKurus: form.values.currentNet };
+    const raise = input && calculateRaise(input);
+    const selectedPreset = PRESETS.find(
+        ({ percent }) => percent === parsePercentInput(form.inputs.raisePercent),
+    );
+    const isPrefilled =
+        defaultInputs.currentNet !== '' && form.inputs.currentNet === defaultInputs.currentNet;
+
+    const getRowProps = field => ({ ...form.getFieldProps(field), label: t(`calculators.raise.${field}`) });
+
+    return (
+        <CalculatorLayout
+            type="raise"
+            form={form}
+            result={raise && { amountKurus: raise.newNetKurus }}
+            resultLabel={t('calculators.raise.result')}
+            defaultTitle={
+                raise &&
+                t('calculators.raise.defaultTitle', { percent: formatPercent(raise.combinedPercent) })
+            }
+        >
+            <ListSection title={t('calculators.raise.inputsTitle')}>
+                <NumberRow
+                    {...getRowProps('currentNet')}
+                    kind="money"
+                    hint={
+                        isPrefilled &&
+                        t('calculators.raise.fromSalary', { month: formatMonth(latestSalary.month) })
+                    }
+                />
+                <NumberRow {...getRowProps('raisePercent')} kind="percent" />
+                <NumberRow
+                    {...getRowProps('inflationPercent')}
+                    kind="percent"
+                    hint={t('calculators.raise.inflationHint')}
+                />
+                <ActionRow
+                    icon="calculator-variant-outline"
+                    label={t('calculators.raise.cpi.open')}
+                    onPress={() => setIsInflationSheetVisible(true)}
+                />
+            </ListSection>
+            <RaisePresets
+                presets={PRESETS}
+                selectedPreset={selectedPreset}
+                onSelect={form.getFieldProps('raisePercent').onChange}
+            />
+            {raise ? (
+                <RaiseBreakdown input={input} raise={raise} />
+            ) : (
+                <EmptyBreakdown form={form} message={t('calculators.raise.empty')} />
+            )}
+            <SourcesFootnote
+                basis={t('calculators.raise.basis', PRESET_YEARS)}
+                valueGroup="raises"
+                note={t('calculators.raise.note')}
+            />
+            <InflationSheet
+                isVisible={isInflationSheetVisible}
+                previousRaise={findPreviousAgreedRaise(selectedPreset?.month ?? getMonth(today))}
+                onApply={form.getFieldProps('inflationPercent').onChange}
+                onClose={() => setIsInflationSheetVisible(false)}
+            />
+        </CalculatorLayout>
+    );
+};

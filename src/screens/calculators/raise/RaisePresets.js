@@ -1,0 +1,30 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../components/Chip';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { Section } from '../../../components/Section';
+import { formatMonth } from '../../../utils/dateFormat';
+import { formatNumber, formatPercent } from '../../../utils/numberFormat';
+
+/** The agreed raises as chips. onSelect receives the percentage as the text of a field. */
+export const RaisePresets = memo(({ presets, selectedPreset, onSelect }) => {
+    const { t } = useTranslation();
+    const title = t('calculators.raise.presetsTitle');
+    return (
+        <Section title={title}>
+            <ChipGroup label={title}>
+                {presets.map(preset => (
+                    <Chip
+                        key={preset.month}
+                        label={t('calculators.raise.preset', {
+                            month: formatMonth(preset.month),
+                            percent: formatPercent(preset.percent),
+                        })}
+                        isSelected={preset === selectedPreset}
+                        onPress={() => onSelect(formatNumber(preset.percent))}
+                    />
+                ))}
+            </ChipGroup>
+        </Section>
+    );
+});

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { HeaderAction } from '../../../components/HeaderAction';
+import { ListItemFrame } from '../../../components/ListItemFrame';
+import { Section } from '../../../components/Section';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { FREE_SAVED_CALCULATION_COUNT, PREMIUM_FEATURES } from '../../../domain/freeLimits';
+import { useDeleteCalculationWithUndo } from '../../../hooks/calculators/useDeleteCalculationWithUndo';
+import { usePremiumGate } from '../../../hooks/usePremiumGate';
+import { spacing } from '../../../theme/tokens';
+import { SavedCalculationRow } from './SavedCalculationRow';
+
+const ListHeader = ({ savedCount }) => {
+    const { t } = useTranslation();
+    const { isPremium, openPaywall } = usePremiumGate();
+    const limit = FREE_SAVED_CALCULATION_COUNT;
+    const titleKey =
+        isPremium || savedCount > limit ? 'savedCalculations.count' : 'savedCalculations.freeCount';
+    const upgradeAction = {
+        label: t('savedCalculations.removeLimit'),
+        onPress: () => openPaywall(PREMIUM_FEATURES.SAVED_CALCULATIONS),
+    };
+    return <SectionHeader title={t(titleKey, { savedCount, limit })} action={!isPremium && upgradeAction} />;
+};
+
+export const SavedCalculationList = ({ rows }) => {
+    const { t } = useTranslation();
+    const deleteWithUndo = useDeleteCalculationWithUndo(rows.length);
+    const [isEditing, setIsEditing] = useState(false);
+
+    const renderRow = ({ item, index }) => (
+        <ListItemFrame isFirst={index === 0} isLast={index === rows.length - 1}>
+            <SavedCalculationRow row={item} isEditing={isEditing} onDelete={deleteWithUndo} />
+        </ListItemFrame>
+    );
+
+    return (
+        <>
+            <HeaderAction
+                icon={isEditing ? 'check' : 'pencil-outline'}
+                label={t(isEditing ? 'actions.done' : 'actions.edit')}
+                onPress={() => setIsEditing(!isEditing)}
+            />
+            <FlatList
+                data={rows}
+                renderItem={renderRow}
+                windowSize={5}
+                contentContainerStyle={styles.content}
+                ListHeaderComponent={<ListHeader savedCount={rows.length} />}
+                ListHeaderComponentStyle={styles.header}
+                ListFooterComponent={<Section note={!isEditing && t('savedCalculations.swipeHint')} />}
+                ListFooterComponentStyle={styles.footer}
+            />
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    content: { padding: spacing.lg },
+    header: { marginBottom: spacing.sm, zIndex: 1 },
+    footer: { marginTop: spacing.sm },
+});

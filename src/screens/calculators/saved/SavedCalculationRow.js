@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { IconBadge } from '../../../components/IconBadge';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { TOOLS } from '../../../config/tools';
+import { createThemedStyles } from '../../../theme/theme';
+import { formatDate } from '../../../utils/dateFormat';
+import { toDateString } from '../../../utils/dates';
+import { formatResult } from '../calculatorFormat';
+
+const DELETE_PANEL_WIDTH = 112;
+const DELETE_THRESHOLD = 80;
+
+const DeletePanel = () => {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    return (
+        <View aria-hidden style={styles.deletePanel}>
+            <Icon name="trash-can-outline" color="onFill" />
+            <AppText variant="label" color="onFill">
+                {t('actions.delete')}
+            </AppText>
+        </View>
+    );
+};
+
+const renderDeletePanel = () => <DeletePanel />;
+
+/**
+ * A tap reopens the calculation and a swipe deletes it. isEditing shows a delete button in place of both.
+ * onDelete resolves to whether the row was deleted.
+ */
+export const SavedCalculationRow = ({ row, isEditing, onDelete }) => {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const swipeable = useRef(null);
+    const { id, type, title } = row;
+
+    const reopen = () =>
+        navigation.navigate(TOOLS[type].route, {
+            savedCalculation: { id, title, inputs: JSON.parse(row.inputsJson) },
+        });
+
+    const handleSwipe = async () => {
+        const isDeleted = await onDelete(row);
+        if (!isDeleted) {
+            swipeable.current?.close();
+        }
+    };
+
+    const contentProps = {
+        leading: <IconBadge icon={TOOLS[type].icon} />,
+        title,
+        subtitle: `${t(`tools.${type}`)} · ${formatDate(toDateString(new Date(row.createdAt)))}`,
+        value: formatResult(JSON.parse(row.resultJson)),
+    };
+
+    if (isEditing) {
+        const deleteButton = (
+            <IconButton
+                icon="trash-can-outline"
+                color="danger"
+                label={t('savedCalculations.deleteRow', { title })}
+                onPress={() => onDelete(row)}
+            />
+        );
+        return <ListRow {...contentProps} trailing={deleteButton} />;
+    }
+    return (
+        <ReanimatedSwipeable
+            ref={swipeable}
+            rightThreshold={DELETE_THRESHOLD}
+            overshootRight={false}
+            childrenContainerStyle={styles.row}
+            renderRightActions={renderDeletePanel}
+            onSwipeableWillOpen={handleSwipe}
+        >
+            <ListRow
+                {...contentProps}
+                trailingIcon={null}
+                accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
+                onAccessibilityAction={event => event.nativeEvent.actionName === 'delete' && onDelete(row)}
+                onPress={reopen}
+            />
+        </ReanimatedSwipeable>
+    );
+};
+
+const useStyles = createThemedStyles(colors => ({
+    row: { backgroundColor: colors.surface },
+    deletePanel: {
+        width: DELETE_PANEL_WIDTH,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: colors.dangerFill,
+    },
+}));
