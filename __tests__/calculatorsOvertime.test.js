@@ -100,7 +100,8 @@ test('shows the hours as leave', async () => {
 
     await addEntry('8');
 
-    expect(screen.getByText('1 gün 1,5 saat')).toBeOnTheScreen();
+    expect(screen.getByText('1 gün')).toBeOnTheScreen();
+    expect(screen.getByText(/kalan 1,5 saat/)).toBeOnTheScreen();
 });
 
 test('gives an entry that moves to another month the rate of that month', async () => {

@@ -33,7 +33,7 @@ const deleteWithScreenReader = async title => {
     await waitForIdle();
 };
 
-const queryPaywall = () => screen.queryByRole('button', { name: /geri yükle/i });
+const queryPaywall = () => screen.queryByRole('button', { name: 'Satın alımları geri yükle' });
 
 describe('saving', () => {
     test('stores the typed title with the result', async () => {
@@ -133,7 +133,7 @@ describe('the free limit', () => {
         const services = await openFilledCalculator(seedRows(5));
         await press('Kaydet');
 
-        await press(/ücretsiz dene/i);
+        await press('Ücretsiz denemeyi başlat');
         await press('Kaydet');
 
         expect(await readSavedRows(services)).toHaveLength(6);
@@ -195,7 +195,7 @@ describe('the list', () => {
         await openList(seedRows(2));
 
         expect(screen.getAllByRole('button', { name: /Kayıt \d/ })[0]).toHaveTextContent(
-            /Kayıt 2Zam · 2 Ekim 2026₺63.000,00/,
+            /Kayıt 2Zam₺63.000,0002.10.2026/,
         );
     });
 

@@ -52,7 +52,7 @@ test('opens the Paywall for a sixth calculation and saves nothing', async ({ app
 
     await app.press('Kaydet');
 
-    await expect(app.getButton(/geri yükle/i)).toBeVisible();
+    await expect(app.getButton('Satın alımları geri yükle')).toBeVisible();
     expect(await app.readRows('saved_calculations')).toHaveLength(5);
 });
 

@@ -29,7 +29,7 @@ export const useSaveCalculation = ({ type, inputs, result, defaultTitle, onSaved
 
     const requestSave = () => {
         if (storedCalculation) {
-            openSheet(storedCalculation.title);
+            openSheet(storedCalculation.hasDefaultTitle ? defaultTitle : storedCalculation.title);
         } else if (savedCount >= limit) {
             openSheetWithPremium(defaultTitle);
         } else {
@@ -53,7 +53,7 @@ export const useSaveCalculation = ({ type, inputs, result, defaultTitle, onSaved
         isPaywallPending.current = !isStored;
         setSheet({ isVisible: false, title });
         if (isStored) {
-            setStoredCalculation({ id: row.id, title });
+            setStoredCalculation({ id: row.id, title, hasDefaultTitle: title === defaultTitle });
             showToast({ message: t(isNew ? 'savedCalculations.saved' : 'savedCalculations.updated') });
             onSaved();
         }

@@ -49,10 +49,12 @@ export const CalculatorLayout = ({
     };
 
     return (
-        <ScreenLayout footer={<ResultBar label={resultLabel} value={value} onSave={handleSave} />}>
-            {children}
+        <>
+            <ScreenLayout footer={<ResultBar label={resultLabel} value={value} onSave={handleSave} />}>
+                {children}
+            </ScreenLayout>
             <SaveCalculationSheet subtitle={value && `${resultLabel}: ${value}`} {...sheetProps} />
             {isReopened && <DiscardGuard isDirty={form.isDirty} />}
-        </ScreenLayout>
+        </>
     );
 };

@@ -1,14 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { spacing } from '../../theme/tokens';
 
-const LONG_VALUE_LENGTH = 10;
+const NARROW_WINDOW_WIDTH = 360;
+
+// Smaller type keeps the bar on one line, which leaves more of the form visible above the keyboard.
+const getValueVariant = (value, isNarrow) => {
+    if (isNarrow) {
+        return value.length > 9 ? 'figure' : 'display';
+    }
+    return value.length > 11 ? 'display' : 'result';
+};
 
 /** The live result beside the Save button, which moves under a result that leaves it no room. */
 export const ResultBar = ({ label, value, onSave }) => {
     const { t } = useTranslation();
+    const { width, fontScale } = useWindowDimensions();
+    const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
+    const text = value ?? '—';
     return (
         <View style={styles.bar}>
             <View accessible aria-live="polite" testID="calculator-result" style={styles.result}>
@@ -16,14 +27,19 @@ export const ResultBar = ({ label, value, onSave }) => {
                     {label}
                 </AppText>
                 <AppText
-                    variant={value?.length > LONG_VALUE_LENGTH ? 'display' : 'result'}
+                    variant={getValueVariant(text, isNarrow)}
                     color={value ? 'text' : 'textTertiary'}
                     isTabular
                 >
-                    {value ?? '—'}
+                    {text}
                 </AppText>
             </View>
-            <Button label={t('actions.save')} style={styles.button} onPress={onSave} />
+            <Button
+                icon={!isNarrow && 'bookmark-outline'}
+                label={t('actions.save')}
+                style={styles.button}
+                onPress={onSave}
+            />
         </View>
     );
 };
@@ -33,5 +49,5 @@ const styles = StyleSheet.create({
     result: { flexGrow: 1000, maxWidth: '100%' },
     // A long label wraps instead of widening the result.
     label: { width: 0, minWidth: '100%' },
-    button: { flexGrow: 1, minWidth: 88, paddingHorizontal: spacing.md },
+    button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

@@ -42,7 +42,10 @@ export const ValueGroupSection = ({ valueGroup }) => {
     const periods = VALUE_GROUPS[valueGroup];
     const currentPeriod = findPeriod(periods, month);
     return (
-        <Section title={t(`sources.groups.${valueGroup}`)}>
+        <Section
+            title={t(`sources.groups.${valueGroup}`)}
+            note={t(`sources.groupNotes.${valueGroup}`, { defaultValue: '' })}
+        >
             {currentPeriod && isPeriodOutdated(currentPeriod, month) && (
                 <InlineAlert
                     icon="history"

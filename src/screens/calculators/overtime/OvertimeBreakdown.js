@@ -8,10 +8,7 @@ import { formatMinutes, formatMoney } from '../../../utils/numberFormat';
 export const OvertimeBreakdown = ({ summary, amountKurus }) => {
     const { t } = useTranslation();
     const { totalMinutes, leaveDayCount, remainingMinutes } = summary;
-    const leaveParts = [
-        leaveDayCount > 0 && t('units.dayCount', { count: leaveDayCount }),
-        remainingMinutes > 0 && formatMinutes(remainingMinutes),
-    ];
+    const detailKey = remainingMinutes > 0 ? 'leaveRemainder' : 'leaveDetail';
     return (
         <ListSection title={t('calculators.breakdown.title')}>
             <AmountGroup>
@@ -21,8 +18,10 @@ export const OvertimeBreakdown = ({ summary, amountKurus }) => {
                 />
                 <AmountLine
                     label={t('calculators.overtime.leave')}
-                    detail={t('calculators.overtime.leaveDetail')}
-                    value={leaveParts.filter(Boolean).join(' ')}
+                    detail={t(`calculators.overtime.${detailKey}`, {
+                        duration: formatMinutes(remainingMinutes),
+                    })}
+                    value={t('units.dayCount', { count: leaveDayCount })}
                 />
             </AmountGroup>
             <AmountGroup>

@@ -29,22 +29,24 @@ const MonthLog = ({ overtimeMonth, onChangeMonth }) => {
         );
 
     return (
-        <OvertimeLayout
-            form={form}
-            rateProps={rateProps}
-            rateNote={entries.length > 0 && t('calculators.overtime.rateNote')}
-            month={month}
-            entries={entries}
-            monthRow={<MonthSelector month={month} onChange={onChangeMonth} />}
-        >
-            <ListSection title={t('calculators.overtime.entriesTitle')}>
-                <ActionRow label={t('calculators.overtime.addEntry')} onPress={addEntry} />
-                {entries.length > 0 && <OvertimeEntryRows entries={entries} onSelect={openEditor} />}
-            </ListSection>
+        <>
+            <OvertimeLayout
+                form={form}
+                rateProps={rateProps}
+                rateNote={entries.length > 0 && t('calculators.overtime.rateNote')}
+                month={month}
+                entries={entries}
+                monthRow={<MonthSelector month={month} onChange={onChangeMonth} />}
+            >
+                <ListSection title={t('calculators.overtime.entriesTitle')}>
+                    <ActionRow label={t('calculators.overtime.addEntry')} onPress={addEntry} />
+                    {entries.length > 0 && <OvertimeEntryRows entries={entries} onSelect={openEditor} />}
+                </ListSection>
+            </OvertimeLayout>
             {editor.entry && (
                 <OvertimeEntrySheet key={editor.key} entry={editor.entry} onSaved={onChangeMonth} />
             )}
-        </OvertimeLayout>
+        </>
     );
 };
 

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { Section } from '../../../components/Section';
@@ -14,17 +15,20 @@ export const RaisePresets = memo(({ presets, selectedPreset, onSelect }) => {
         <Section title={title}>
             <ChipGroup label={title}>
                 {presets.map(preset => (
-                    <Chip
-                        key={preset.month}
-                        label={t('calculators.raise.preset', {
-                            month: formatMonth(preset.month),
-                            percent: formatPercent(preset.percent),
-                        })}
-                        isSelected={preset === selectedPreset}
-                        onPress={() => onSelect(formatNumber(preset.percent))}
-                    />
+                    <View key={preset.month} style={styles.cell}>
+                        <Chip
+                            label={t('calculators.raise.preset', {
+                                month: formatMonth(preset.month),
+                                percent: formatPercent(preset.percent),
+                            })}
+                            isSelected={preset === selectedPreset}
+                            onPress={() => onSelect(formatNumber(preset.percent))}
+                        />
+                    </View>
                 ))}
             </ChipGroup>
         </Section>
     );
 });
+
+const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: '45%' } });

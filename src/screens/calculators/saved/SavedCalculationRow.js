@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { IconBadge } from '../../../components/IconBadge';
@@ -10,27 +10,29 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { TOOLS } from '../../../config/tools';
 import { createThemedStyles } from '../../../theme/theme';
-import { formatDate } from '../../../utils/dateFormat';
+import { formatNumericDate } from '../../../utils/dateFormat';
 import { toDateString } from '../../../utils/dates';
 import { formatResult } from '../calculatorFormat';
 
 const DELETE_PANEL_WIDTH = 112;
 const DELETE_THRESHOLD = 80;
 
-const DeletePanel = () => {
+const DeletePanel = ({ progress }) => {
     const { t } = useTranslation();
     const styles = useStyles();
+    // The panel is transparent at rest, or its colour would show along the edges of the row above it.
+    const visibility = useAnimatedStyle(() => ({ opacity: progress.value > 0 ? 1 : 0 }));
     return (
-        <View aria-hidden style={styles.deletePanel}>
+        <Animated.View aria-hidden style={[styles.deletePanel, visibility]}>
             <Icon name="trash-can-outline" color="onFill" />
             <AppText variant="label" color="onFill">
                 {t('actions.delete')}
             </AppText>
-        </View>
+        </Animated.View>
     );
 };
 
-const renderDeletePanel = () => <DeletePanel />;
+const renderDeletePanel = progress => <DeletePanel progress={progress} />;
 
 /**
  * A tap reopens the calculation and a swipe deletes it. isEditing shows a delete button in place of both.
@@ -58,7 +60,8 @@ export const SavedCalculationRow = ({ row, isEditing, onDelete }) => {
     const contentProps = {
         leading: <IconBadge icon={TOOLS[type].icon} />,
         title,
-        subtitle: `${t(`tools.${type}`)} · ${formatDate(toDateString(new Date(row.createdAt)))}`,
+        subtitle: t(`tools.${type}`),
+        valueDetail: formatNumericDate(toDateString(new Date(row.createdAt))),
         value: formatResult(JSON.parse(row.resultJson)),
     };
 
