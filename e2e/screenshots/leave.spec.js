@@ -45,7 +45,7 @@ test('leave planner', async ({ app, page }) => {
     await captureScreen(page, 'leave-planner', { scrollTo: app.getButton('İzin planla') });
     await captureScreen(page, 'leave-list', { scrollTo: app.getButton('2026 izinlerini göster') });
 
-    await app.press(/^2026 yılından devreden/);
+    await app.press('Devredeni düzenle');
     await captureScreen(page, 'leave-carryover');
 });
 
@@ -68,7 +68,7 @@ test('leave editor', async ({ app, page }) => {
     await pickRange(app, '2027-03-01', '2027-03-19');
     await captureScreen(page, 'leave-editor-filled');
 
-    await pickRange(app, '2028-12-01', '2029-01-28');
+    await pickRange(app, '2028-12-01', '2029-02-04');
     await captureScreen(page, 'leave-editor-warnings', { scrollTo: app.getText(/^2029 yılının/) });
 });
 

@@ -1,16 +1,16 @@
 // The yearly leave entitlement under law 657, article 102.
 import { addMonthsToDate, getYear } from '../../utils/dates';
 
-export const STANDARD_DAY_COUNT = 20;
-export const SENIOR_DAY_COUNT = 30;
+const STANDARD_DAY_COUNT = 20;
+const SENIOR_DAY_COUNT = 30;
 export const SENIORITY_YEAR_COUNT = 10;
-export const DISABILITY_DAY_COUNT = 10;
+const DISABILITY_DAY_COUNT = 10;
 export const MAX_CARRYOVER_DAY_COUNT = SENIOR_DAY_COUNT + DISABILITY_DAY_COUNT;
 
 /** The anniversary of 29 February is 28 February in a common year. */
 const getAnniversaryDate = (serviceStartDate, yearCount) => addMonthsToDate(serviceStartDate, yearCount * 12);
 
-export const countCompletedYears = (serviceStartDate, date) => {
+const countCompletedYears = (serviceStartDate, date) => {
     const yearCount = getYear(date) - getYear(serviceStartDate);
     return date < getAnniversaryDate(serviceStartDate, yearCount) ? yearCount - 1 : yearCount;
 };

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { createDateRule } from '../../domain/fieldRules';
-import { previewLeaveCharges } from '../../domain/leave/balance';
+import { calculateLeaveBalance, previewLeaveCharges } from '../../domain/leave/balance';
 import { describeLeaveRange, validateLeaveRange } from '../../domain/leave/leaveRange';
+import { getYear } from '../../utils/dates';
 import { useForm } from '../useForm';
 
 const RULES = {
@@ -20,13 +21,15 @@ const buildPlan = (leave, records) => ({
 
 /**
  * A form over the leave with `leaveId`, or over a new one from `startDate`. `plan` describes the chosen range and
- * its charges, and is null while the range is incomplete or invalid.
+ * its charges, and is null while the range is incomplete or invalid. `balance` includes the planned leave, and is
+ * null without a service start or for a leave of another year.
  */
 export const useLeaveForm = (records, { leaveId, startDate = null }) => {
     const { createId } = useServices();
     // Held in state, because saving or deleting changes `records` while the screen is still closing.
     const [storedLeave] = useState(() => records.leaves.find(leave => leave.id === leaveId));
     const [id] = useState(() => storedLeave?.id ?? createId());
+    const otherLeaves = records.leaves.filter(leave => leave.id !== id);
 
     const form = useForm({
         rules: RULES,
@@ -36,10 +39,16 @@ export const useLeaveForm = (records, { leaveId, startDate = null }) => {
         },
         validate: range =>
             validateLeaveRange(range, {
-                otherLeaves: records.leaves.filter(leave => leave.id !== id),
+                otherLeaves,
                 serviceStartDate: records.serviceStartDate,
             }),
     });
 
-    return { form, storedLeave, plan: form.values && buildPlan({ id, ...form.values }, records) };
+    const plan = form.values && buildPlan({ id, ...form.values }, records);
+    const leaves = plan ? [...otherLeaves, plan.leave] : records.leaves;
+    const isInCurrentYear = !plan || getYear(plan.leave.startDate) === getYear(records.today);
+    const balance =
+        records.serviceStartDate && isInCurrentYear ? calculateLeaveBalance({ ...records, leaves }) : null;
+
+    return { form, storedLeave, plan, balance };
 };

@@ -2,18 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountGroup } from '../../components/AmountGroup';
 import { AmountLine } from '../../components/AmountLine';
-import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { translate } from '../../locales/i18n';
 import { formatDayAndMonth } from '../../utils/dateFormat';
 import { BalanceBar } from './BalanceBar';
 import { CarryoverSheet } from './CarryoverSheet';
 import { formatDayCount } from './formatDayCount';
+import { RemainingDaysLine } from './RemainingDaysLine';
 
 const describeCarryover = ({ carryoverSource, carryoverDayCount, usedCarryoverDayCount }) => {
     const expiringDayCount = carryoverDayCount - usedCarryoverDayCount;
     return [
-        carryoverSource === 'unknown' && translate('leave.carryover.unknown'),
         carryoverSource === 'derived' && translate('leave.carryover.derived'),
         expiringDayCount > 0 && translate('leave.carryover.expiring', { count: expiringDayCount }),
     ]
@@ -32,18 +31,19 @@ export const LeaveBalanceCard = ({ balance }) => {
     const { t } = useTranslation();
     const [isEditingCarryover, setIsEditingCarryover] = useState(false);
     const { year, entitledDayCount, carryoverDayCount, usedDayCount, remainingDayCount } = balance;
-    const isExceeded = remainingDayCount < 0;
+    const isCarryoverKnown = balance.carryoverSource !== 'unknown';
 
     return (
         <>
-            <ListSection>
+            <ListSection
+                title={t('leave.balance.title')}
+                action={{
+                    label: t(isCarryoverKnown ? 'leave.carryover.edit' : 'leave.carryover.enter'),
+                    onPress: () => setIsEditingCarryover(true),
+                }}
+            >
                 <AmountGroup>
-                    <AmountLine
-                        emphasis="total"
-                        label={t(isExceeded ? 'leave.balance.exceeded' : 'leave.balance.remaining')}
-                        value={formatDayCount(Math.abs(remainingDayCount))}
-                        valueColor={isExceeded ? 'warning' : 'accent'}
-                    />
+                    <RemainingDaysLine label={t('leave.balance.remaining')} dayCount={remainingDayCount} />
                     <BalanceBar
                         remainingDayCount={remainingDayCount}
                         totalDayCount={entitledDayCount + carryoverDayCount}
@@ -53,14 +53,17 @@ export const LeaveBalanceCard = ({ balance }) => {
                         detail={describeUpcomingStep(balance)}
                         value={formatDayCount(entitledDayCount)}
                     />
-                    <AmountLine label={t('leave.balance.used')} value={formatDayCount(usedDayCount)} />
+                    <AmountLine
+                        label={t('leave.carryover.title', { year: year - 1 })}
+                        detail={describeCarryover(balance)}
+                        value={
+                            isCarryoverKnown
+                                ? formatDayCount(carryoverDayCount)
+                                : t('leave.carryover.unknown')
+                        }
+                    />
+                    <AmountLine label={t('leave.balance.used')} value={formatDayCount(-usedDayCount)} />
                 </AmountGroup>
-                <ListRow
-                    title={t('leave.carryover.title', { year: year - 1 })}
-                    subtitle={describeCarryover(balance)}
-                    value={balance.carryoverSource !== 'unknown' && formatDayCount(carryoverDayCount)}
-                    onPress={() => setIsEditingCarryover(true)}
-                />
             </ListSection>
             {isEditingCarryover && (
                 <CarryoverSheet balance={balance} onClosed={() => setIsEditingCarryover(false)} />

@@ -19,12 +19,13 @@ import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useHeaderTitle } from '../../hooks/useHeaderTitle';
 import { DeleteLeaveAction } from './DeleteLeaveAction';
 import { LeavePlanSummary } from './LeavePlanSummary';
+import { RemainingDaysLine } from './RemainingDaysLine';
 import { ShiftConflictSheet } from './ShiftConflictSheet';
 
 export const LeaveForm = ({ records, leaveId, startDate }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { form, storedLeave, plan } = useLeaveForm(records, { leaveId, startDate });
+    const { form, storedLeave, plan, balance } = useLeaveForm(records, { leaveId, startDate });
     const saveLeave = useSaveLeave();
     const listShifts = useShiftLookup();
     const openPetition = useOpenPetition();
@@ -95,6 +96,14 @@ export const LeaveForm = ({ records, leaveId, startDate }) => {
             </Section>
             {plan && (
                 <LeavePlanSummary plan={plan} onChangeEndDate={endDate => form.updateInputs({ endDate })} />
+            )}
+            {balance && (
+                <Card isPadded>
+                    <RemainingDaysLine
+                        label={t(plan ? 'leave.plan.remaining' : 'leave.balance.remaining')}
+                        dayCount={balance.remainingDayCount}
+                    />
+                </Card>
             )}
             {storedLeave && <DeleteLeaveAction leave={storedLeave} onDeleted={closeEditor} />}
             {conflict && (

@@ -57,7 +57,7 @@ export const LeavePlanSummary = ({ plan, onChangeEndDate }) => {
                         label={t('leave.plan.holidays')}
                         value={
                             holidayDayCount > 0
-                                ? `−${formatDayCount(holidayDayCount)}`
+                                ? formatDayCount(-holidayDayCount)
                                 : t('leave.plan.noHolidays')
                         }
                     />

@@ -21,7 +21,7 @@ export const LeavePlanner = memo(() => {
         <QueryContent query={useLeaveRecords()}>
             {({ leaves, today }) => (
                 <>
-                    <Section title={t('leave.balance.title')}>
+                    <Section title={!balance && t('leave.balance.title')}>
                         {balance ? (
                             <LeaveBalanceCard balance={balance} />
                         ) : (
