@@ -10,7 +10,7 @@ export const buildLeaveTables = ({ profession, today, createId }) => {
         return { id: createId(), startDate, endDate: addDays(startDate, dayCount - 1) };
     };
     return {
-        leaves: [buildLeave(-20, 5), buildLeave(9, 5)],
+        leaves: [buildLeave(-20, 5), buildLeave(10, 5)],
         leave_carryovers: [{ year: getYear(today), dayCount: 4 }],
     };
 };

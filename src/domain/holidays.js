@@ -2,36 +2,37 @@
 import holidays from '../data/holidays.json';
 import { addDays, getYear, isWeekend, listDates } from '../utils/dates';
 
-const holidaysByYear = new Map();
+// Any year serves to find the day before a fixed holiday.
+const REFERENCE_YEAR = 2000;
 
-const listHolidayPeriods = year => [
-    ...holidays.fixed.map(({ monthDay, ...holiday }) => ({
-        ...holiday,
-        startDate: `${year}-${monthDay}`,
-        endDate: `${year}-${monthDay}`,
-    })),
-    ...holidays.religious.map(holiday => ({ ...holiday, isBayram: true, hasEve: true })),
+const getMonthDay = date => date.slice(5);
+
+/** Lists [date, holiday] pairs for the days of a holiday and for its eve. */
+const listHolidayDays = ({ key, isBayram, hasEve, startDate, endDate }) => [
+    ...(hasEve ? [[addDays(startDate, -1), { key, isBayram, isEve: true }]] : []),
+    ...listDates(startDate, endDate).map(date => [date, { key, isBayram, isEve: false }]),
 ];
 
-const buildHolidaysByDate = year => {
-    const periods = listHolidayPeriods(year);
-    const eves = periods
-        .filter(period => period.hasEve)
-        .map(({ key, startDate }) => [addDays(startDate, -1), { key, isBayram: true, isEve: true }]);
-    const fullDays = periods.flatMap(({ key, isBayram, startDate, endDate }) =>
-        listDates(startDate, endDate).map(date => [date, { key, isBayram, isEve: false }]),
-    );
-    // A later pair replaces an earlier one, so a full day takes precedence over an eve on the same date.
-    return new Map([...eves, ...fullDays]);
-};
+const fixedHolidaysByMonthDay = new Map(
+    holidays.fixed
+        .flatMap(({ monthDay, ...holiday }) => {
+            const date = `${REFERENCE_YEAR}-${monthDay}`;
+            return listHolidayDays({ ...holiday, startDate: date, endDate: date });
+        })
+        .map(([date, holiday]) => [getMonthDay(date), holiday]),
+);
 
-/** Returns { key, isBayram, isEve }, or null on an ordinary day. */
+const religiousHolidaysByDate = new Map(
+    holidays.religious.flatMap(holiday => listHolidayDays({ ...holiday, isBayram: true, hasEve: true })),
+);
+
+/** Returns { key, isBayram, isEve }, or null on an ordinary day. A full day takes precedence over an eve. */
 export const getHoliday = date => {
-    const year = getYear(date);
-    if (!holidaysByYear.has(year)) {
-        holidaysByYear.set(year, buildHolidaysByDate(year));
-    }
-    return holidaysByYear.get(year).get(date) ?? null;
+    const matches = [
+        religiousHolidaysByDate.get(date),
+        fixedHolidaysByMonthDay.get(getMonthDay(date)),
+    ].filter(Boolean);
+    return matches.find(holiday => !holiday.isEve) ?? matches[0] ?? null;
 };
 
 /** False for a year whose Ramazan and Kurban dates are not bundled. */

@@ -3,7 +3,7 @@ import { addDays, isWeekend, listDates } from '../../utils/dates';
 import { isFullHoliday, isWorkingDay } from '../holidays';
 
 /** Every day of an annual leave is charged, except a full public holiday that falls on a weekday. */
-export const isChargedDate = date => isWeekend(date) || !isFullHoliday(date);
+export const isChargedDate = date => !isFullHoliday(date) || isWeekend(date);
 
 export const listChargedDates = ({ startDate, endDate }) =>
     listDates(startDate, endDate).filter(isChargedDate);
