@@ -33,17 +33,20 @@ export const useLastCustomCycle = () => {
     });
 };
 
-/** A query of the { entries, leaves } that are already in a range. It does not run for an invalid range. */
-export const useRangeContents = ({ startDate, endDate }) => {
+/** A query of the leaves that have a day in a range. It does not run for an invalid range. */
+export const useRangeLeaves = ({ startDate, endDate }) => {
     const { database } = useServices();
     return useQuery({
-        queryKey: [QUERY_SCOPES.CALENDAR, 'patternRange', startDate, endDate],
-        queryFn: async () => ({
-            entries: await listShiftEntries(database, startDate, endDate),
-            leaves: await listLeaves(database, startDate, endDate),
-        }),
+        queryKey: [QUERY_SCOPES.LEAVES, 'patternRange', startDate, endDate],
+        queryFn: () => listLeaves(database, startDate, endDate),
         enabled: findRangeError({ startDate, endDate }) === null,
         placeholderData: keepPreviousData,
         gcTime: 0,
     });
+};
+
+/** Returns a function that reads the entries of a range on demand, and resolves to null when the read fails. */
+export const useReadRangeEntries = () => {
+    const { database } = useServices();
+    return ({ startDate, endDate }) => listShiftEntries(database, startDate, endDate).catch(() => null);
 };

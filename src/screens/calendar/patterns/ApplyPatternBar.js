@@ -8,17 +8,19 @@ import { PREMIUM_FEATURES } from '../../../domain/freeLimits';
 import { CONFLICT_MODES, countRangeDays, listPlannedShifts } from '../../../domain/patterns/patternPlan';
 import { sumShiftMinutes } from '../../../domain/shifts/shiftTime';
 import { useApplyPattern } from '../../../hooks/patterns/usePatternMutations';
+import { useReadRangeEntries } from '../../../hooks/patterns/usePatternQueries';
 import { usePremiumGate } from '../../../hooks/usePremiumGate';
 import { spacing } from '../../../theme/tokens';
 import { formatMinutes } from '../../../utils/numberFormat';
 import { ConflictSheet } from './ConflictSheet';
 
 /** Shows the totals of plannedDays and applies the form's pattern, after asking about entries in its range. */
-export const ApplyPatternBar = ({ form, plannedDays, rangeContents, onApplied }) => {
+export const ApplyPatternBar = ({ form, plannedDays, onApplied }) => {
     const { t } = useTranslation();
     const showToast = useShowToast();
     const { runWithPremium } = usePremiumGate();
     const applyPattern = useApplyPattern();
+    const readRangeEntries = useReadRangeEntries();
     const [isApplying, setIsApplying] = useState(false);
     const [isAsking, setIsAsking] = useState(false);
     const [conflictingEntries, setConflictingEntries] = useState([]);
@@ -39,12 +41,11 @@ export const ApplyPatternBar = ({ form, plannedDays, rangeContents, onApplied })
             showToast({ message: t('patterns.errors.noShiftInRange'), tone: 'danger' });
             return;
         }
-        // The query may still hold the contents of the previous range.
-        const { data, isError } = await rangeContents.refetch();
-        if (isError) {
+        const entries = await readRangeEntries(form.pattern);
+        if (entries === null) {
             showToast({ message: t('states.saveFailed'), tone: 'danger' });
-        } else if (data.entries.length > 0) {
-            setConflictingEntries(data.entries);
+        } else if (entries.length > 0) {
+            setConflictingEntries(entries);
             setIsAsking(true);
         } else {
             await writePattern(CONFLICT_MODES.KEEP);

@@ -29,5 +29,5 @@ export const PatternChoice = ({ value, onChange }) => {
 
 const styles = StyleSheet.create({
     third: { flexGrow: 1, flexBasis: '30%' },
-    half: { flexGrow: 1, flexBasis: '45%' },
+    half: { flexGrow: 1, minWidth: '40%' },
 });

@@ -7,7 +7,7 @@ import { ROUTES } from '../../../config/routes';
 import { CUSTOM_PATTERN_KEY } from '../../../domain/patterns/cycles';
 import { planPatternDays } from '../../../domain/patterns/patternPlan';
 import { usePatternForm } from '../../../hooks/patterns/usePatternForm';
-import { useRangeContents } from '../../../hooks/patterns/usePatternQueries';
+import { useRangeLeaves } from '../../../hooks/patterns/usePatternQueries';
 import { getMonth } from '../../../utils/dates';
 import { ApplyPatternBar } from './ApplyPatternBar';
 import { CustomCycleSection } from './CustomCycleSection';
@@ -21,8 +21,8 @@ export const PatternForm = ({ types, lastCustomCycle }) => {
     const discardGuard = useRef(null);
     const form = usePatternForm({ types, lastCustomCycle });
     const { pattern } = form;
-    const rangeContents = useRangeContents(pattern);
-    const plannedDays = form.values ? planPatternDays(pattern, rangeContents.data?.leaves) : [];
+    const leavesQuery = useRangeLeaves(pattern);
+    const plannedDays = form.values ? planPatternDays(pattern, leavesQuery.data) : [];
     const isCustom = pattern.patternKey === CUSTOM_PATTERN_KEY;
 
     const showCalendar = () => {
@@ -33,14 +33,7 @@ export const PatternForm = ({ types, lastCustomCycle }) => {
         });
     };
 
-    const footer = (
-        <ApplyPatternBar
-            form={form}
-            plannedDays={plannedDays}
-            rangeContents={rangeContents}
-            onApplied={showCalendar}
-        />
-    );
+    const footer = <ApplyPatternBar form={form} plannedDays={plannedDays} onApplied={showCalendar} />;
 
     return (
         <ScreenLayout footer={footer}>
@@ -48,7 +41,7 @@ export const PatternForm = ({ types, lastCustomCycle }) => {
             {isCustom && <CustomCycleSection form={form} types={types} />}
             <PatternRangeSection form={form} hasStartTime={!isCustom} />
             {plannedDays.length > 0 && (
-                <QueryContent query={rangeContents}>
+                <QueryContent query={leavesQuery}>
                     {() => <PatternPreview form={form} plannedDays={plannedDays} types={types} />}
                 </QueryContent>
             )}
