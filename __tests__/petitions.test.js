@@ -101,7 +101,7 @@ describe('form', () => {
         const { database } = await openAnnualLeave();
         await typeText('Birimi', 'Dahiliye');
 
-        await press('Profile kaydet');
+        await press('Profilime kaydet');
 
         expect(await readRows(database, 'settings')).toMatchObject([{ ...FULL_PROFILE, unit: 'Dahiliye' }]);
     });

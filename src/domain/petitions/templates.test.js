@@ -120,5 +120,5 @@ test('finds a title that has only the inflected form "izni" by searching "izin"'
 });
 
 test('finds a template by its everyday name', () => {
-    expect(searchTitles('ücretsiz')).toEqual(['Aylıksız izin', 'Doğum sonrası aylıksız izin']);
+    expect(searchTitles('ücretsiz')).toEqual(['Aylıksız izin', 'Aylıksız doğum izni']);
 });

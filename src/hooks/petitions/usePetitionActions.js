@@ -9,6 +9,7 @@ import { buildPetitionText } from '../../documents/petitionText';
 import { PREMIUM_FEATURES } from '../../domain/freeLimits';
 import { composePetition } from '../../domain/petitions/composePetition';
 import { buildDraft } from '../../domain/petitions/drafts';
+import { useStableCallback } from '../calendar/useStableCallback';
 import { usePremiumGate } from '../usePremiumGate';
 import { useShare } from '../useShare';
 import { useSavePetitionDraft } from './usePetitionDrafts';
@@ -57,10 +58,15 @@ export const usePetitionActions = (template, form, openedDraftId) => {
         }
     };
 
+    // Stable handlers keep the buttons from re-rendering on each keystroke.
     return {
-        copyText: () => form.runIfValid(copyText),
-        shareText: () => form.runIfValid(shareText),
-        openPdf: () => runWithPremium(PREMIUM_FEATURES.PETITION_PDF, () => form.runIfComplete(openPdf)),
-        saveDraft: () => runWithPremium(PREMIUM_FEATURES.PETITION_DRAFTS, () => form.runIfValid(saveDraft)),
+        copyText: useStableCallback(() => form.runIfValid(copyText)),
+        shareText: useStableCallback(() => form.runIfValid(shareText)),
+        openPdf: useStableCallback(() =>
+            runWithPremium(PREMIUM_FEATURES.PETITION_PDF, () => form.runIfComplete(openPdf)),
+        ),
+        saveDraft: useStableCallback(() =>
+            runWithPremium(PREMIUM_FEATURES.PETITION_DRAFTS, () => form.runIfValid(saveDraft)),
+        ),
     };
 };

@@ -4,7 +4,7 @@ import { IconButton } from '../../components/IconButton';
 import { getDraftInputs } from '../../domain/petitions/drafts';
 import { getTemplate } from '../../domain/petitions/templates';
 import { spacing } from '../../theme/tokens';
-import { formatDate } from '../../utils/dateFormat';
+import { formatNumericDate } from '../../utils/dateFormat';
 import { toDateString } from '../../utils/dates';
 import { LockableRow } from './LockableRow';
 
@@ -13,7 +13,7 @@ const describeFirstDate = (template, inputs) => {
     const field = template.fields.find(
         ({ key, type, section }) => section === 'request' && type === 'date' && inputs[key],
     );
-    return field ? `${field.label}: ${formatDate(inputs[field.key])}` : null;
+    return field ? `${field.label}: ${formatNumericDate(inputs[field.key])}` : null;
 };
 
 export const DraftRow = ({ draft, isLocked, onOpen, onDelete }) => {
@@ -21,7 +21,7 @@ export const DraftRow = ({ draft, isLocked, onOpen, onDelete }) => {
     const template = getTemplate(draft.templateId);
     const details = [
         describeFirstDate(template, getDraftInputs(draft)),
-        t('petitions.drafts.updated', { date: formatDate(toDateString(new Date(draft.updatedAt))) }),
+        t('petitions.drafts.updated', { date: formatNumericDate(toDateString(new Date(draft.updatedAt))) }),
     ];
     return (
         <View style={styles.row}>

@@ -49,21 +49,22 @@ const FieldControl = ({ field, input, ...controlProps }) => {
     );
 };
 
-const RequirementTag = ({ field, isMissing }) => {
+const RequirementTag = ({ field, isMissing, isOverridden }) => {
     const { t } = useTranslation();
-    if (field.required) {
+    const isDerived = Boolean(field.derive) && !isOverridden;
+    if (isDerived || !field.required) {
         return (
-            isMissing && (
-                <View style={styles.tag}>
-                    <Tag tone="warning" label={t('petitions.required')} />
-                </View>
-            )
+            <AppText variant="caption" color="textTertiary">
+                {t(isDerived ? 'petitions.derived' : 'petitions.optional')}
+            </AppText>
         );
     }
     return (
-        <AppText variant="caption" color="textTertiary">
-            {t('petitions.optional')}
-        </AppText>
+        isMissing && (
+            <View style={styles.tag}>
+                <Tag tone="warning" label={t('petitions.required')} />
+            </View>
+        )
     );
 };
 
@@ -80,7 +81,7 @@ export const PetitionField = memo(
                     field={field}
                     input={input}
                     label={field.label}
-                    tag={<RequirementTag field={field} isMissing={isMissing} />}
+                    tag={<RequirementTag field={field} isMissing={isMissing} isOverridden={isOverridden} />}
                     hint={field.hint}
                     error={error}
                     scrollRequest={scrollRequest}

@@ -3,6 +3,7 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { useSettings } from '../../context/SettingsContext';
 import { findProfileChanges } from '../../domain/petitions/inputs';
+import { useStableCallback } from '../../hooks/calendar/useStableCallback';
 import { PetitionField } from './PetitionField';
 import { SaveToProfileOffer } from './SaveToProfileOffer';
 import { TemplateNote } from './TemplateNote';
@@ -10,6 +11,7 @@ import { TemplateNote } from './TemplateNote';
 export const PetitionFields = ({ template, form }) => {
     const { t } = useTranslation();
     const profileChanges = findProfileChanges(template, form.values, useSettings());
+    const getProfileChanges = useStableCallback(() => profileChanges);
 
     const renderFields = section =>
         template.fields
@@ -26,7 +28,7 @@ export const PetitionFields = ({ template, form }) => {
                 <Card isPadded>
                     {renderFields('petitioner')}
                     {Object.keys(profileChanges).length > 0 && (
-                        <SaveToProfileOffer changes={profileChanges} />
+                        <SaveToProfileOffer getChanges={getProfileChanges} />
                     )}
                 </Card>
             </Section>

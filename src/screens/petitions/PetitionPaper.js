@@ -3,6 +3,7 @@ import { MAX_FONT_SCALE, fonts, lightColors, spacing } from '../../theme/tokens'
 
 const A4_HEIGHT_TO_WIDTH = 297 / 210;
 const SERIF_FONT = Platform.select({ android: 'serif', default: 'Times New Roman' });
+const HIGHLIGHT_COLOR = '#FEF0C7';
 // React Native has no text-indent, so two em spaces start a paragraph.
 const PARAGRAPH_INDENT = '\u2003\u2003';
 
@@ -23,13 +24,19 @@ const PaperLines = ({ lines, indent, style }) => (
     </View>
 );
 
-const SignatureBlock = ({ signature: { statement, name, title } }) => (
-    <View style={styles.signature}>
-        <View style={styles.signingSpace}>
-            {statement && <PaperLine segments={statement} style={styles.centered} />}
-        </View>
-        <PaperLine segments={name} style={styles.centered} />
-        <PaperLine segments={title} style={styles.centered} />
+// Each row has a column per signer, so the names stay level however the text above or below them wraps.
+const SignatureRow = ({ signatures, parts, style }) => (
+    <View style={[styles.signatureRow, style]}>
+        {signatures.map((signature, index) => (
+            <View key={index} style={styles.signatureColumn}>
+                {parts.map(
+                    part =>
+                        signature[part] && (
+                            <PaperLine key={part} segments={signature[part]} style={styles.centered} />
+                        ),
+                )}
+            </View>
+        ))}
     </View>
 );
 
@@ -42,11 +49,12 @@ export const PetitionPaper = ({ petition }) => {
             <PaperLine segments={petition.addressee} style={[styles.centered, styles.addressee]} />
             <PaperLine segments={petition.subject} />
             <PaperLines lines={petition.paragraphs} indent={PARAGRAPH_INDENT} style={styles.paragraphs} />
-            <View style={styles.signatures}>
-                {petition.signatures.map((signature, index) => (
-                    <SignatureBlock key={index} signature={signature} />
-                ))}
-            </View>
+            <SignatureRow
+                signatures={petition.signatures}
+                parts={['statement']}
+                style={styles.signingSpace}
+            />
+            <SignatureRow signatures={petition.signatures} parts={['name', 'title']} />
             <PaperLines lines={petition.contactLines} />
             {petition.attachmentLines.length > 0 && <PaperLines lines={petition.attachmentLines} />}
         </View>
@@ -69,13 +77,13 @@ const styles = StyleSheet.create({
         fontFamily: fonts.medium,
         fontSize: 12,
         color: lightColors.warning,
-        backgroundColor: lightColors.warningTint,
+        backgroundColor: HIGHLIGHT_COLOR,
     },
     centered: { textAlign: 'center' },
     date: { textAlign: 'right' },
     addressee: { marginVertical: spacing.xs, fontWeight: 'bold' },
     paragraphs: { gap: 6 },
-    signatures: { flexDirection: 'row', justifyContent: 'flex-end' },
-    signature: { width: '50%', paddingHorizontal: spacing.xs },
-    signingSpace: { flexGrow: 1, minHeight: spacing.xl },
+    signatureRow: { flexDirection: 'row', justifyContent: 'flex-end' },
+    signatureColumn: { width: '50%', paddingHorizontal: spacing.xs },
+    signingSpace: { marginBottom: spacing.md },
 });

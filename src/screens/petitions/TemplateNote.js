@@ -15,5 +15,5 @@ export const TemplateNote = memo(({ template }) => {
             : t('petitions.noAttachments'),
         isContractStaff && t('petitions.contractStaffNote'),
     ];
-    return <InlineAlert tone="accent" icon="scale-balance" message={lines.filter(Boolean).join('\n')} />;
+    return <InlineAlert tone="neutral" icon="scale-balance" message={lines.filter(Boolean).join('\n')} />;
 });
