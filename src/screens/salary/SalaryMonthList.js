@@ -51,5 +51,5 @@ export const SalaryMonthList = ({ history, addAction }) => {
 const styles = StyleSheet.create({
     content: { padding: spacing.lg, paddingBottom: spacing.xl },
     // The padding contains the link's touch target, because Android ignores touches outside a list cell.
-    year: { paddingTop: 20, paddingBottom: 13, marginBottom: -5 },
+    year: { paddingTop: 20, paddingBottom: 13 },
 });
