@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -8,7 +8,7 @@ import { useDeleteSalaryMonth } from '../../hooks/salary/useSalaryMutations';
 import { formatMonth } from '../../utils/dateFormat';
 
 /** Asks, deletes the month, calls onDeleted and returns to the tabs. */
-export const DeleteMonthButton = ({ salaryMonth, onDeleted }) => {
+export const DeleteMonthButton = memo(({ salaryMonth, onDeleted }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const deleteSalaryMonth = useDeleteSalaryMonth();
@@ -49,4 +49,4 @@ export const DeleteMonthButton = ({ salaryMonth, onDeleted }) => {
             />
         </>
     );
-};
+});

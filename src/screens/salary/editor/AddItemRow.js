@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { MAX_SALARY_ITEM_COUNT } from '../../../domain/salary/salaryItems';
 import { KindSheet } from './KindSheet';
 
-export const AddItemRow = ({ itemCount, onAdd }) => {
+export const AddItemRow = memo(({ itemCount, onAdd }) => {
     const { t } = useTranslation();
     const [isChoosing, setIsChoosing] = useState(false);
 
@@ -34,4 +34,4 @@ export const AddItemRow = ({ itemCount, onAdd }) => {
             <KindSheet isVisible={isChoosing} onSelect={onAdd} onClose={() => setIsChoosing(false)} />
         </>
     );
-};
+});

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { useSalaryItems } from '../../../hooks/salary/useSalaryHistory';
+import { useStableCallback } from '../../../hooks/calendar/useStableCallback';
 import { formatMonth } from '../../../utils/dateFormat';
 import { AddItemRow } from './AddItemRow';
 import { DutyEstimateRow } from './DutyEstimateRow';
@@ -12,6 +13,7 @@ export const ItemsEditor = ({ form, previousRecord }) => {
     const { t } = useTranslation();
     const { data: previousItems = [] } = useSalaryItems(previousRecord);
     const { itemRows, dutyMonthField } = form;
+    const addItem = useStableCallback(kind => form.addItems([{ kind }]));
     const dutyRows = itemRows.filter(row => row.kind === 'duty');
 
     // The estimate covers all duty items, so it can fill the amount only when there is one.
@@ -48,7 +50,7 @@ export const ItemsEditor = ({ form, previousRecord }) => {
                     onPress={() => form.addItems(previousItems)}
                 />
             )}
-            <AddItemRow itemCount={itemRows.length} onAdd={kind => form.addItems([{ kind }])} />
+            <AddItemRow itemCount={itemRows.length} onAdd={addItem} />
         </ListSection>
     );
 };

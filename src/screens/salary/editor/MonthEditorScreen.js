@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { DiscardGuard } from '../../../components/DiscardGuard';
@@ -26,18 +26,24 @@ const MonthEditor = ({ history, salaryMonth, items }) => {
         storedItems: items,
         defaultMonth: getNextMissingMonth(history, getMonth(today)),
     });
-    const otherRecords = history.filter(record => record.id !== form.id);
+    const otherRecords = useMemo(() => history.filter(record => record.id !== form.id), [history, form.id]);
     useHeaderTitle(t(salaryMonth ? 'salary.editor.editTitle' : 'salary.addMonth'));
 
     // The guard is already unmounted when a deletion has re-rendered the screen first.
-    const allowLeaving = () => discardGuard.current?.allowLeaving();
+    const allowLeaving = useCallback(() => discardGuard.current?.allowLeaving(), []);
 
     return (
         <ScreenLayout
             footer={<SaveMonthButton form={form} otherRecords={otherRecords} onSaved={allowLeaving} />}
         >
             <Card isPadded>
-                <SalaryMonthField form={form} storedMonth={salaryMonth?.month} otherRecords={otherRecords} />
+                <SalaryMonthField
+                    month={form.month}
+                    hasEdits={form.hasEdits}
+                    onChange={form.setMonth}
+                    storedMonth={salaryMonth?.month}
+                    otherRecords={otherRecords}
+                />
                 <TextField
                     {...form.netField}
                     {...getNumberInputProps('money')}

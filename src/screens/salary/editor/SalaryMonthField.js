@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { PickerField } from '../../../components/form/PickerField';
@@ -12,7 +12,7 @@ import { formatMonth } from '../../../utils/dateFormat';
  * Chooses the record's month. Choosing the month of one of otherRecords opens that record, after asking if the
  * form has edits. storedMonth is the month under which the record is stored, if it is.
  */
-export const SalaryMonthField = ({ form, storedMonth, otherRecords }) => {
+export const SalaryMonthField = memo(({ month, storedMonth, otherRecords, hasEdits, onChange }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const showToast = useShowToast();
@@ -20,14 +20,14 @@ export const SalaryMonthField = ({ form, storedMonth, otherRecords }) => {
     const [chosenRecord, setChosenRecord] = useState(null);
     const [isOpeningConfirmed, setIsOpeningConfirmed] = useState(false);
 
-    const selectMonth = month => {
-        const record = otherRecords.find(candidate => candidate.month === month);
+    const selectMonth = selectedMonth => {
+        const record = otherRecords.find(candidate => candidate.month === selectedMonth);
         if (!record) {
-            form.setMonth(month);
+            onChange(selectedMonth);
             return;
         }
         setChosenRecord(record);
-        if (form.hasEdits) {
+        if (hasEdits) {
             setOpenSheet('confirm');
         } else {
             setIsOpeningConfirmed(true);
@@ -54,21 +54,21 @@ export const SalaryMonthField = ({ form, storedMonth, otherRecords }) => {
         <>
             <PickerField
                 label={t('salary.editor.month')}
-                text={formatMonth(form.month)}
+                text={formatMonth(month)}
                 icon="calendar-blank-outline"
                 onPress={() => setOpenSheet('picker')}
             />
-            {Boolean(storedMonth) && storedMonth !== form.month && (
+            {Boolean(storedMonth) && storedMonth !== month && (
                 <InlineAlert
                     message={t('salary.editor.moveNotice', {
                         storedMonth: formatMonth(storedMonth),
-                        month: formatMonth(form.month),
+                        month: formatMonth(month),
                     })}
                 />
             )}
             <MonthPickerSheet
                 isVisible={openSheet === 'picker'}
-                month={form.month}
+                month={month}
                 onSelect={selectMonth}
                 onClose={() => setOpenSheet(null)}
                 onClosed={openRecordIfConfirmed}
@@ -87,4 +87,4 @@ export const SalaryMonthField = ({ form, storedMonth, otherRecords }) => {
             )}
         </>
     );
-};
+});
