@@ -51,6 +51,7 @@ test('health month', async ({ app, page }) => {
 test('police and teacher months', async ({ app, page }) => {
     await openCalendar(app, { sample: 'police' });
     await captureScreen(page, 'calendar-police');
+    await captureScreen(page, 'calendar-police-summary', { scrollTo: app.getText(/^Bu ay nöbet ücretine/) });
 
     await openCalendar(app, { sample: 'teacher', today: '2027-01-10' });
     await captureScreen(page, 'calendar-teacher-outdated', { scrollTo: app.getText('Ücret dökümü') });
@@ -127,4 +128,11 @@ test('shift types', async ({ app, page }) => {
     await app.waitForSheetToClose();
     await app.press('Kaydet');
     await captureScreen(page, 'calendar-types', { scrollTo: app.getText('Arşiv') });
+});
+
+test('unreadable month', async ({ app, page }) => {
+    await openCalendar(app);
+    await app.runInPreview(({ services }) => services.database.execute('DROP TABLE leaves'));
+    await app.press('Sonraki ay');
+    await captureScreen(page, 'calendar-error');
 });
