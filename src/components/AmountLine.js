@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -9,7 +10,7 @@ const EMPHASIS_STYLES = {
 };
 
 /** One line of a breakdown. The value moves under the label when both do not fit. */
-export const AmountLine = ({ leading, label, detail, value, valueColor, emphasis = 'normal' }) => {
+export const AmountLine = memo(({ leading, label, detail, value, valueColor, emphasis = 'normal' }) => {
     const { labelVariant, valueVariant, color } = EMPHASIS_STYLES[emphasis];
     return (
         <View accessible style={[styles.line, emphasis === 'total' && styles.total]}>
@@ -31,7 +32,7 @@ export const AmountLine = ({ leading, label, detail, value, valueColor, emphasis
             </AppText>
         </View>
     );
-};
+});
 
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.md },

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { memo, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -7,7 +7,7 @@ import { ConfirmSheet } from './ConfirmSheet';
  * Asks before the screen is left while `isDirty`. After a save or a delete, call allowLeaving() on its ref and
  * then navigate.
  */
-export const DiscardGuard = ({ ref, isDirty }) => {
+export const DiscardGuard = memo(({ ref, isDirty }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const isLeavingAllowed = useRef(false);
@@ -47,4 +47,4 @@ export const DiscardGuard = ({ ref, isDirty }) => {
             onClosed={() => blockedAction && navigation.dispatch(blockedAction)}
         />
     );
-};
+});

@@ -15,6 +15,7 @@ export const ListRow = ({
     title,
     tag,
     subtitle,
+    subtitleLineCount,
     value,
     valueDetail,
     valueDetailColor = 'textSecondary',
@@ -37,7 +38,7 @@ export const ListRow = ({
                         {tag}
                     </View>
                     {Boolean(subtitle) && (
-                        <AppText variant="secondary" color="textSecondary">
+                        <AppText variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
                             {subtitle}
                         </AppText>
                     )}

@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 // Clears the tab bar and a screen's bottom bar.
 const BOTTOM_OFFSET = 92;
+// A toast that slid in would pass over the bottom bar, where the second tap of a double tap would press its action.
+const ANIMATION_CONFIG = { enter: { type: 'timing', duration: 0 } };
 const TONE_ICONS = {
     success: 'check-circle-outline',
     danger: 'alert-circle-outline',
@@ -55,6 +57,7 @@ export const ToastHost = () => (
         config={toastConfig}
         type="message"
         position="bottom"
+        animationConfig={ANIMATION_CONFIG}
         avoidKeyboard={false}
         bottomOffset={BOTTOM_OFFSET + useBottomInset()}
     />

@@ -1,15 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { DefaultTheme, MD3DarkTheme, configureFonts, useTheme } from 'react-native-paper';
+import { DefaultTheme, configureFonts, useTheme } from 'react-native-paper';
 import { darkColors, fonts, lightColors } from './tokens';
 
 const buildFont = fontFamily => ({ fontFamily, fontWeight: 'normal' });
 
-const buildPaperTheme = (baseTheme, palette) => ({
-    ...baseTheme,
+// Importing MD3DarkTheme would bundle all of Paper, because Paper's Babel plugin has no mapping for it.
+const buildPaperTheme = (palette, isDark) => ({
+    ...DefaultTheme,
+    dark: isDark,
     palette,
     fonts: configureFonts({ config: buildFont(fonts.regular) }),
     colors: {
-        ...baseTheme.colors,
+        ...DefaultTheme.colors,
         primary: palette.accent,
         onPrimary: palette.onFill,
         primaryContainer: palette.accentTint,
@@ -21,6 +23,8 @@ const buildPaperTheme = (baseTheme, palette) => ({
         surfaceVariant: palette.track,
         onSurface: palette.text,
         onSurfaceVariant: palette.textTertiary,
+        onSurfaceDisabled: palette.textTertiary,
+        surfaceDisabled: palette.border,
         outline: palette.inputBorder,
         outlineVariant: palette.border,
         error: palette.danger,
@@ -46,12 +50,12 @@ const buildNavigationTheme = (palette, isDark) => ({
 });
 
 export const lightTheme = {
-    paper: buildPaperTheme(DefaultTheme, lightColors),
+    paper: buildPaperTheme(lightColors, false),
     navigation: buildNavigationTheme(lightColors, false),
 };
 
 export const darkTheme = {
-    paper: buildPaperTheme(MD3DarkTheme, darkColors),
+    paper: buildPaperTheme(darkColors, true),
     navigation: buildNavigationTheme(darkColors, true),
 };
 

@@ -1,8 +1,11 @@
 import { translate } from '../locales/i18n';
 import { getDayOfMonth, getMonthNumber, getWeekday, getYear } from './dates';
 
+// A month grid formats dozens of names, so they are translated once.
+const NAMES = translate('dates', { returnObjects: true });
+
 /** 'Ekim' */
-export const formatMonthName = dateOrMonth => translate(`dates.months.${getMonthNumber(dateOrMonth)}`);
+export const formatMonthName = dateOrMonth => NAMES.months[getMonthNumber(dateOrMonth)];
 
 /** 'Eki' */
 export const formatShortMonthName = dateOrMonth => formatMonthName(dateOrMonth).slice(0, 3);
@@ -11,10 +14,10 @@ export const formatShortMonthName = dateOrMonth => formatMonthName(dateOrMonth).
 export const formatMonth = dateOrMonth => `${formatMonthName(dateOrMonth)} ${getYear(dateOrMonth)}`;
 
 /** 'Çarşamba' */
-export const formatWeekday = date => translate(`dates.weekdays.${getWeekday(date)}`);
+export const formatWeekday = date => NAMES.weekdays[getWeekday(date)];
 
 /** 'Çar', for a weekday from 1 (Monday) to 7. */
-export const formatShortWeekday = weekday => translate(`dates.shortWeekdays.${weekday}`);
+export const formatShortWeekday = weekday => NAMES.shortWeekdays[weekday];
 
 /** '14 Ekim' */
 export const formatDayAndMonth = date => `${getDayOfMonth(date)} ${formatMonthName(date)}`;
