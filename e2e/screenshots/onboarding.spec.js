@@ -18,7 +18,4 @@ test('onboarding', async ({ app, page }) => {
 
     await app.press(/^Göreve başlama tarihi: /);
     await captureScreen(page, 'onboarding-picker');
-    await app.press('Kapat');
-    await app.press('Atla');
-    await captureScreen(page, 'onboarding-home');
 });

@@ -4,7 +4,8 @@ import { Tile } from '../../components/Tile';
 import { TileGrid } from '../../components/TileGrid';
 import { TOOLS } from '../../config/tools';
 
-export const ToolGrid = ({ tools }) => {
+/** `details` maps a tool to the text that replaces its general summary. */
+export const ToolGrid = ({ tools, details }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     return (
@@ -14,7 +15,7 @@ export const ToolGrid = ({ tools }) => {
                     key={tool}
                     icon={TOOLS[tool].icon}
                     title={t(`tools.${tool}`)}
-                    subtitle={t(`home.toolSummaries.${tool}`)}
+                    subtitle={details?.[tool] ?? t(`home.toolSummaries.${tool}`)}
                     onPress={() => navigation.navigate(TOOLS[tool].route)}
                 />
             ))}

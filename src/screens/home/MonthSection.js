@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { InlineAlert } from '../../components/InlineAlert';
+import { MetricPanel } from '../../components/MetricPanel';
+import { Section } from '../../components/Section';
+import { ROUTES } from '../../config/routes';
+import { useSettings } from '../../context/SettingsContext';
+import { isReferenceValue } from '../../domain/pay/dutyPay';
+import { getPayProfile } from '../../domain/profile';
+import { useShiftMonth } from '../../hooks/calendar/useShiftMonth';
+import { formatMinutes, formatMoney } from '../../utils/numberFormat';
+import { SectionError } from './SectionError';
+
+const WORK_CATEGORIES = ['duty', 'shift', 'onCall', 'schoolDuty'];
+// These show even with no hours; any other category shows once it has some.
+const USUAL_CATEGORIES = {
+    teacher: ['schoolDuty'],
+    health: ['duty', 'onCall'],
+    police: ['shift'],
+    admin: ['duty'],
+};
+const NO_VALUE = '–';
+
+export const MonthSection = ({ month }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const settings = useSettings();
+    const shiftMonth = useShiftMonth(month);
+    const summary = shiftMonth.data?.summary;
+    const isReference = isReferenceValue(getPayProfile(settings).titleGroup);
+    const openCalendar = () => navigation.navigate(ROUTES.CALENDAR, { month });
+
+    if (shiftMonth.isError) {
+        return <SectionError query={shiftMonth} />;
+    }
+
+    const hourMetrics = WORK_CATEGORIES.filter(
+        category =>
+            USUAL_CATEGORIES[settings.profession].includes(category) ||
+            summary?.minutesByCountsAs[category] > 0,
+    ).map(category => ({
+        label: t(`home.month.categories.${category}`),
+        value: summary ? formatMinutes(summary.minutesByCountsAs[category], { isShort: true }) : NO_VALUE,
+    }));
+    const payMetric = {
+        label: t(isReference ? 'home.month.referenceValue' : 'home.month.estimatedNet'),
+        value: summary?.pay ? formatMoney(summary.pay.netKurus) : NO_VALUE,
+    };
+
+    return (
+        <Section
+            title={t('home.month.title')}
+            action={{ label: t('home.month.openCalendar'), onPress: openCalendar }}
+            note={isReference && summary?.hasPayableHours && t('home.month.referenceNote')}
+        >
+            <MetricPanel metrics={[...hourMetrics, payMetric]} />
+            {summary?.missingPayReason === 'workScheduleUnknown' && (
+                <InlineAlert
+                    tone="accent"
+                    icon="help-circle-outline"
+                    message={t('home.month.workScheduleUnknown')}
+                    onPress={openCalendar}
+                />
+            )}
+        </Section>
+    );
+};
