@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import initSqlJs from 'sql.js';
 import { createSqlJsDatabase } from '../../dev/standIns/sqlJsDatabase';
 import { listTableNames, migrateDatabase } from '../../src/database/schema';
@@ -5,6 +7,15 @@ import { listTableNames, migrateDatabase } from '../../src/database/schema';
 const sqlModule = initSqlJs();
 
 export const createEmptyDatabase = async () => createSqlJsDatabase(await sqlModule);
+
+export const readFixture = fileName => readFileSync(path.join(__dirname, '..', 'fixtures', fileName), 'utf8');
+
+/** Opens a database as schema version `version` stored it. */
+export const openFixtureDatabase = async version => {
+    const SQL = await sqlModule;
+    const bytes = new SQL.Database().run(readFixture(`database-v${version}.sql`)).export();
+    return createSqlJsDatabase(SQL, { bytes });
+};
 
 export const createMigratedDatabase = async () => {
     const database = await createEmptyDatabase();

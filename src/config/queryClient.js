@@ -15,6 +15,16 @@ export const QUERY_SCOPES = {
     PDF: 'pdf',
 };
 
+export const USER_DATA_SCOPES = [
+    QUERY_SCOPES.SETTINGS,
+    QUERY_SCOPES.SAVED_CALCULATIONS,
+    QUERY_SCOPES.OVERTIME,
+    QUERY_SCOPES.CALENDAR,
+    QUERY_SCOPES.LEAVES,
+    QUERY_SCOPES.SALARY,
+    QUERY_SCOPES.PETITION_DRAFTS,
+];
+
 // The data is local and changes only through this app, so it never goes stale and needs no network.
 export const createQueryClient = () =>
     new QueryClient({

@@ -1,5 +1,6 @@
 export const ROUTES = {
     WELCOME: 'Welcome',
+    ONBOARDING_IMPORT: 'OnboardingImport',
     PROFILE_PROMPT: 'ProfilePrompt',
 
     TABS: 'Tabs',
@@ -36,5 +37,6 @@ export const ROUTES = {
     PAYWALL: 'Paywall',
     SETTINGS: 'Settings',
     PROFILE: 'Profile',
+    BACKUP_IMPORT: 'BackupImport',
     LEGAL_TEXT: 'LegalText',
 };

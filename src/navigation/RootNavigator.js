@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../config/routes';
 import { useOnboardingStep } from '../hooks/useOnboarding';
+import { BackupImportScreen } from '../screens/backup/BackupImportScreen';
 import { ProfilePromptScreen } from '../screens/onboarding/ProfilePromptScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { LaunchScreen } from '../screens/startup/LaunchScreen';
@@ -27,11 +28,18 @@ export const RootNavigator = ({ theme }) => {
         <NavigationContainer theme={theme}>
             <Stack.Navigator screenOptions={STACK_OPTIONS}>
                 {onboardingStep === 'welcome' && (
-                    <Stack.Screen
-                        name={ROUTES.WELCOME}
-                        component={WelcomeScreen}
-                        options={HEADERLESS_OPTIONS}
-                    />
+                    <>
+                        <Stack.Screen
+                            name={ROUTES.WELCOME}
+                            component={WelcomeScreen}
+                            options={HEADERLESS_OPTIONS}
+                        />
+                        <Stack.Screen
+                            name={ROUTES.ONBOARDING_IMPORT}
+                            component={BackupImportScreen}
+                            options={{ title: t('backup.import') }}
+                        />
+                    </>
                 )}
                 {onboardingStep === 'profile' && (
                     <Stack.Screen

@@ -1,4 +1,5 @@
 import { ROUTES } from '../../config/routes';
+import { BackupImportScreen } from '../../screens/backup/BackupImportScreen';
 import { PdfPreviewScreen } from '../../screens/documents/PdfPreviewScreen';
 import { AllToolsScreen } from '../../screens/home/AllToolsScreen';
 import { HomeScreen } from '../../screens/home/HomeScreen';
@@ -14,5 +15,6 @@ export const homeScreens = [
     },
     { name: ROUTES.ALL_TOOLS, component: AllToolsScreen, titleKey: 'home.allTools' },
     { name: ROUTES.PROFILE, component: ProfileScreen, titleKey: 'profile.title' },
+    { name: ROUTES.BACKUP_IMPORT, component: BackupImportScreen, titleKey: 'backup.import' },
     { name: ROUTES.PDF_PREVIEW, component: PdfPreviewScreen, titleKey: 'pdf.title' },
 ];

@@ -4,19 +4,21 @@ import { FieldFrame } from '../../components/form/FieldFrame';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Tile } from '../../components/Tile';
 import { TileGrid } from '../../components/TileGrid';
+import { ROUTES } from '../../config/routes';
 import { PROFESSION_ICONS } from '../../config/tools';
 import { REQUIRED_ERROR_KEY, buildFieldError } from '../../domain/fieldRules';
 import { PROFESSIONS } from '../../domain/profile';
 import { useForm } from '../../hooks/useForm';
 import { useAcceptWelcome } from '../../hooks/useOnboarding';
 import { DisclaimerCheckbox } from './DisclaimerCheckbox';
+import { OfficialSourceLinks } from './OfficialSourceLinks';
 import { OnboardingHeading } from './OnboardingHeading';
 
 const requireChoice = value => (value ? { value } : buildFieldError(REQUIRED_ERROR_KEY));
 
 const RULES = { profession: requireChoice, isDisclaimerAccepted: requireChoice };
 
-export const WelcomeScreen = () => {
+export const WelcomeScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const acceptWelcome = useAcceptWelcome();
     const form = useForm({ rules: RULES, initialInputs: { profession: null, isDisclaimerAccepted: false } });
@@ -30,6 +32,13 @@ export const WelcomeScreen = () => {
             <OnboardingHeading
                 headline={t('onboarding.headline')}
                 introduction={t('onboarding.introduction')}
+                action={
+                    <Button
+                        variant="plain"
+                        label={t('backup.importAtOnboarding')}
+                        onPress={() => navigation.navigate(ROUTES.ONBOARDING_IMPORT)}
+                    />
+                }
             />
             <FieldFrame
                 label={t('onboarding.profession')}
@@ -53,6 +62,7 @@ export const WelcomeScreen = () => {
                 {...disclaimerField}
                 error={disclaimerField.error && t('onboarding.disclaimerRequired')}
             />
+            <OfficialSourceLinks />
         </ScreenLayout>
     );
 };

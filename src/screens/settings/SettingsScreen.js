@@ -1,4 +1,5 @@
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { BackupSection } from '../backup/BackupSection';
 import { AboutSection } from './AboutSection';
 import { DeleteDataSection } from './DeleteDataSection';
 import { ProfileSection } from './ProfileSection';
@@ -8,6 +9,7 @@ export const SettingsScreen = () => (
     <ScreenLayout>
         <ProfileSection />
         <SubscriptionSection />
+        <BackupSection />
         <AboutSection />
         <DeleteDataSection />
     </ScreenLayout>

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
+import { ROUTES } from '../../config/routes';
+import { useSettings } from '../../context/SettingsContext';
+import { useShowToast } from '../../context/ToastContext';
+import { useExportBackup } from '../../hooks/backup/useExportBackup';
+import { formatDate } from '../../utils/dateFormat';
+import { toDateString } from '../../utils/dates';
+
+export const BackupSection = () => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { lastBackupAt } = useSettings();
+    const showToast = useShowToast();
+    const exportBackup = useExportBackup();
+    const [isAsking, setIsAsking] = useState(false);
+    const isConfirmed = useRef(false);
+
+    const closeSheet = hasConfirmed => {
+        isConfirmed.current = hasConfirmed;
+        setIsAsking(false);
+    };
+
+    const exportIfConfirmed = async () => {
+        if (isConfirmed.current && (await exportBackup())) {
+            showToast({ message: t('backup.exported') });
+        }
+    };
+
+    return (
+        <>
+            <ListSection title={t('backup.section')} note={t('backup.sectionNote')}>
+                <ListRow
+                    icon="tray-arrow-up"
+                    title={t('backup.export')}
+                    subtitle={
+                        lastBackupAt
+                            ? t('backup.lastBackup', {
+                                  date: formatDate(toDateString(new Date(lastBackupAt))),
+                              })
+                            : t('backup.noBackup')
+                    }
+                    onPress={() => setIsAsking(true)}
+                />
+                <ListRow
+                    icon="tray-arrow-down"
+                    title={t('backup.import')}
+                    subtitle={t('backup.importSummary')}
+                    onPress={() => navigation.navigate(ROUTES.BACKUP_IMPORT)}
+                />
+            </ListSection>
+            <ConfirmSheet
+                isVisible={isAsking}
+                title={t('backup.exportTitle')}
+                message={t('backup.exportMessage')}
+                confirmLabel={t('backup.exportConfirm')}
+                onConfirm={() => closeSheet(true)}
+                onCancel={() => closeSheet(false)}
+                onClosed={exportIfConfirmed}
+            />
+        </>
+    );
+};
