@@ -28,6 +28,7 @@ test('opens at the budget values from the travel footnote', async () => {
 });
 
 test('opens the link of a source', async () => {
+    Linking.openURL.mockResolvedValueOnce(true);
     await openSources();
 
     await press(/Hazine ve Maliye Bakanlığı/, 'link');

@@ -75,6 +75,16 @@ test('restores a swiped calculation with Undo, ready to reopen', async ({ app, p
     await expect(app.getField('Şu anki net')).toHaveValue('60.000');
 });
 
+test('neither deletes nor opens a calculation after a short swipe', async ({ app, page }) => {
+    await openList(app, 2);
+    const row = app.getButton(/Kayıt 1/);
+
+    await swipeLeft(page, row, 24);
+
+    await expect(row).toBeEnabled();
+    await expect(app.getText('2 / 5 ücretsiz kayıt')).toBeVisible();
+});
+
 test('discards an edited overtime entry after a confirmation', async ({ app }) => {
     await app.open({ sample: 'admin' });
     await app.press(/^Fazla mesai/);

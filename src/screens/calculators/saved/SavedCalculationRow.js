@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -43,6 +43,8 @@ export const SavedCalculationRow = ({ row, isEditing, onDelete }) => {
     const styles = useStyles();
     const navigation = useNavigation();
     const swipeable = useRef(null);
+    // The release that ends a swipe must not also count as a tap.
+    const [isSwiping, setIsSwiping] = useState(false);
     const { id, type, title } = row;
 
     const reopen = () =>
@@ -83,11 +85,14 @@ export const SavedCalculationRow = ({ row, isEditing, onDelete }) => {
             overshootRight={false}
             childrenContainerStyle={styles.row}
             renderRightActions={renderDeletePanel}
+            onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+            onSwipeableClose={() => setIsSwiping(false)}
             onSwipeableWillOpen={handleSwipe}
         >
             <ListRow
                 {...contentProps}
                 trailingIcon={null}
+                disabled={isSwiping}
                 accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
                 onAccessibilityAction={event => event.nativeEvent.actionName === 'delete' && onDelete(row)}
                 onPress={reopen}
