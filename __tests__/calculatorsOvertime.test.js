@@ -114,6 +114,18 @@ test('gives an entry that moves to another month the rate of that month', async 
     expectResult('₺125,00');
 });
 
+test('shows the rate of an entry moved to a month that was empty when last shown', async () => {
+    await openOvertime([OCTOBER_ENTRY, { ...SEPTEMBER_ENTRY, date: '2026-08-31' }]);
+    await press('Önceki ay');
+    await press('Sonraki ay');
+
+    await press(/Sayım/);
+    await pickDateTime('Tarih', '2026-09-10');
+    await press('Kaydet');
+
+    expectResult('₺150,08');
+});
+
 test('restores a deleted entry with Undo', async () => {
     const { readEntries } = await openOvertime([OCTOBER_ENTRY]);
     await press(/Sayım/);

@@ -42,7 +42,7 @@ test('lists the religious holidays with their eves', async () => {
     await choose('İzin, tatil');
 
     expect(screen.getByText('9 Mar – 11 Mar 2027')).toBeOnTheScreen();
-    expect(screen.getByText('Arife: 8 Mart, 13:00’ten itibaren')).toBeOnTheScreen();
+    expect(screen.getByText('Arife: 8 Mart')).toBeOnTheScreen();
 });
 
 test.each(['Katsayı', 'Ücret', 'Bütçe', 'Vergi', 'İzin, tatil'])(

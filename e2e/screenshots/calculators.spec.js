@@ -98,7 +98,11 @@ test('overtime', async ({ app, page }) => {
 
     await app.press(/Ay sonu raporları/);
     await captureScreen(page, 'overtime-entry');
+
+    await app.typeText('Süre', '25');
+    await captureScreen(page, 'overtime-entry-invalid');
     await app.press('Kapat');
+    await app.press('Kaydetmeden çık');
     await app.waitForSheetToClose();
 
     await app.press('Kaydet');
@@ -130,6 +134,13 @@ test('saved calculations', async ({ app, page }) => {
     await app.waitForSheetToClose();
     await app.press('Geri');
     await captureScreen(page, 'saved-list');
+
+    const { x, y, width } = await app.getButton(/Hafta sonu kurslu ay/).boundingBox();
+    await page.mouse.move(x + width - 10, y + 20);
+    await page.mouse.down();
+    await page.mouse.move(x + width - 130, y + 20, { steps: 8 });
+    await page.screenshot({ path: 'screenshots/saved-swiping.390.png' });
+    await page.mouse.up();
 
     await app.press('Düzenle');
     await app.press(/^Sil: Antalya/);

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { EVIDENCE_LEVELS, VALUE_GROUPS, findPeriod, getPeriodValues } from '../domain/datedValues';
 import { calculateRaise } from '../domain/pay/raise';
 import { addDays, getMonth, isValidDate } from '../utils/dates';
+import legalRules from './legalRules.json';
 import sources from './sources.json';
 
 // A raise is agreed in advance; these two are known only once its period starts.
@@ -55,6 +56,19 @@ test.each(['coefficients', 'raises', 'budget', 'tax'])('the last period of %s ha
     const { periodStart, periodEnd } = VALUE_GROUPS[group].at(-1);
 
     expect(periodEnd > periodStart).toBe(true);
+});
+
+test('every legal rule names its source unless it is assumed', () => {
+    const ruleSchema = v.union([
+        v.strictObject({ key: v.string(), evidence: v.literal('assumed') }),
+        v.strictObject({
+            key: v.string(),
+            evidence: valueSchema.entries.evidence,
+            source: valueSchema.entries.source,
+        }),
+    ]);
+
+    expect(listIssues(v.record(v.string(), v.array(ruleSchema)), legalRules)).toEqual([]);
 });
 
 test('every source has a label and an HTTPS link', () => {

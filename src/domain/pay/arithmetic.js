@@ -5,7 +5,7 @@ import { KURUS_PER_LIRA } from '../../utils/numberFormat';
 const SECONDS_PER_HOUR = 3600;
 
 /** `hours` is a whole number of seconds that a float may not hold exactly, such as 70 / 60. */
-export const toSeconds = hours => Math.round(hours * SECONDS_PER_HOUR);
+const toSeconds = hours => Math.round(hours * SECONDS_PER_HOUR);
 
 export const sumHours = hourCounts =>
     hourCounts.reduce((seconds, hours) => seconds + toSeconds(hours), 0) / SECONDS_PER_HOUR;

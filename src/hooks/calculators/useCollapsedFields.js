@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 /**
  * Returns { isExpanded, expand } for the rare `fields` of `form`. They show once the user asks for them or any of
@@ -10,5 +10,6 @@ export const useCollapsedFields = (form, fields) => {
     if (hasInput && !isExpanded) {
         setIsExpanded(true);
     }
-    return { isExpanded, expand: () => setIsExpanded(true) };
+    const expand = useCallback(() => setIsExpanded(true), []);
+    return { isExpanded, expand };
 };

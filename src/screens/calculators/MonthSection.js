@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListSection } from '../../components/ListSection';
 import { MonthPickerSheet } from '../../components/MonthPickerSheet';
@@ -9,12 +9,15 @@ export const MonthSection = ({ form, ...sectionProps }) => {
     const { t } = useTranslation();
     const [isPickerVisible, setIsPickerVisible] = useState(false);
     const { value: month, onChange } = form.getFieldProps('month');
-    const action = {
-        label: formatMonth(month),
-        'aria-label': t('calculators.changeMonth', { month: formatMonth(month) }),
-        icon: 'chevron-down',
-        onPress: () => setIsPickerVisible(true),
-    };
+    const action = useMemo(
+        () => ({
+            label: formatMonth(month),
+            'aria-label': t('calculators.changeMonth', { month: formatMonth(month) }),
+            icon: 'chevron-down',
+            onPress: () => setIsPickerVisible(true),
+        }),
+        [month, t],
+    );
     return (
         <>
             <ListSection action={action} {...sectionProps} />

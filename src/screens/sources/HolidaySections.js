@@ -16,7 +16,7 @@ export const HolidaySections = () => {
 
     return (
         <>
-            <ListSection title={t('sources.holidays.fixed')} note={t('sources.evidence.statute')}>
+            <ListSection title={t('sources.holidays.fixed')} note={t('sources.holidays.fixedNote')}>
                 <AmountGroup>
                     {holidays.fixed.map(({ key, monthDay, hasEve }) => (
                         <AmountLine
@@ -30,7 +30,7 @@ export const HolidaySections = () => {
                 </AmountGroup>
                 <SourceRow source={sources.law2429} />
             </ListSection>
-            <ListSection title={t('sources.holidays.religious')} note={t('sources.evidence.multipleSources')}>
+            <ListSection title={t('sources.holidays.religious')} note={t('sources.holidays.religiousNote')}>
                 <AmountGroup>
                     {holidays.religious.map(({ key, startDate, endDate }) => (
                         <AmountLine

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NumberRow } from '../../../components/form/NumberRow';
 import { ListSection } from '../../../components/ListSection';
@@ -27,6 +27,7 @@ export const RaiseCalculator = ({ latestSalary }) => {
     const defaultInputs = buildRaiseInputs(latestSalary?.netKurus);
     const form = useCalculatorForm({ rules: RAISE_RULES, defaultInputs });
     const [isInflationSheetVisible, setIsInflationSheetVisible] = useState(false);
+    const openInflationSheet = useCallback(() => setIsInflationSheetVisible(true), []);
     const input = form.values && { ...form.values, currentNetKurus: form.values.currentNet };
     const raise = input && calculateRaise(input);
     const selectedPreset = PRESETS.find(
@@ -66,7 +67,7 @@ export const RaiseCalculator = ({ latestSalary }) => {
                 <ActionRow
                     icon="calculator-variant-outline"
                     label={t('calculators.raise.cpi.open')}
-                    onPress={() => setIsInflationSheetVisible(true)}
+                    onPress={openInflationSheet}
                 />
             </ListSection>
             <RaisePresets
