@@ -24,7 +24,7 @@ export const listDutyValueGroups = ({ titleGroup, schoolDutyHours = 0 }) => {
 };
 
 /** Returns the increase of each of INCREASED_HOUR_FIELDS as a fraction of the hourly rate. */
-export const getIncreaseRates = ({ nightMultiplier, bayramMultiplier }) => ({
+const getIncreaseRates = ({ nightMultiplier, bayramMultiplier }) => ({
     nightHours: Big(nightMultiplier).minus(1),
     bayramDayHours: Big(bayramMultiplier).minus(1),
     bayramNightHours: Big(nightMultiplier).times(bayramMultiplier).minus(1),

@@ -12,6 +12,7 @@ export const OvertimeEntryRows = memo(({ entries, onSelect }) =>
             <ListRow
                 title={formatDayWithWeekday(entry.date)}
                 subtitle={entry.note}
+                subtitleLineCount={2}
                 value={formatMinutes(entry.durationMinutes)}
                 onPress={onSelect && (() => onSelect(entry))}
             />
