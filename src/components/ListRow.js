@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 /**
  * A row of a list. `leading` replaces the icon, `tag` follows the title and `trailing` follows the value.
  * A pressable row ends in `trailingIcon`; pass null for none. `color` tints the icon and title of an action row.
- * The value moves under the title when both do not fit, so an amount is never truncated.
+ * A value moves under the text beside it when both do not fit, so an amount is never truncated.
  */
 export const ListRow = ({
     icon,
@@ -29,27 +29,37 @@ export const ListRow = ({
     return (
         <Container style={styles.row} onPress={onPress} {...containerProps}>
             {leading ?? (icon && <Icon name={icon} color={color} />)}
-            <View style={styles.content}>
-                <View style={[styles.texts, value ? styles.textsBesideValue : styles.textsAlone]}>
-                    <View style={styles.titleLine}>
-                        <AppText variant="bodyMedium" color={color} style={styles.title}>
+            <View style={styles.lines}>
+                <View style={styles.line}>
+                    <View style={styles.titleAndTag}>
+                        <AppText variant="bodyMedium" color={color} style={styles.text}>
                             {title}
                         </AppText>
                         {tag}
                     </View>
-                    {Boolean(subtitle) && (
-                        <AppText variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
-                            {subtitle}
+                    {Boolean(value) && (
+                        <AppText variant="bodyStrong" isTabular style={styles.value}>
+                            {value}
                         </AppText>
                     )}
                 </View>
-                {Boolean(value) && (
-                    <View style={styles.values}>
-                        <AppText variant="bodyStrong" isTabular>
-                            {value}
+                {Boolean(subtitle || valueDetail) && (
+                    <View style={styles.line}>
+                        <AppText
+                            variant="secondary"
+                            color="textSecondary"
+                            numberOfLines={subtitleLineCount}
+                            style={styles.text}
+                        >
+                            {subtitle}
                         </AppText>
                         {Boolean(valueDetail) && (
-                            <AppText variant="secondary" color={valueDetailColor} isTabular>
+                            <AppText
+                                variant="secondary"
+                                color={valueDetailColor}
+                                isTabular
+                                style={styles.value}
+                            >
                                 {valueDetail}
                             </AppText>
                         )}
@@ -72,11 +82,16 @@ const styles = StyleSheet.create({
         paddingRight: spacing.md,
         paddingVertical: 10,
     },
-    content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-    texts: { flexGrow: 1, gap: 2 },
-    textsAlone: { flexBasis: 0 },
-    textsBesideValue: { flexBasis: 112 },
-    titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-    title: { flexShrink: 1 },
-    values: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%', gap: 2 },
+    lines: { flex: 1, gap: 2 },
+    line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.sm },
+    titleAndTag: {
+        flexGrow: 1,
+        flexBasis: 96,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: 6,
+    },
+    text: { maxWidth: '100%' },
+    value: { marginLeft: 'auto', maxWidth: '100%', textAlign: 'right' },
 });

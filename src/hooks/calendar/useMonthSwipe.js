@@ -1,7 +1,7 @@
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useStableCallback } from './useStableCallback';
+import { useStableCallback } from '../useStableCallback';
 
 const ACTIVATION_DISTANCE = 16;
 const SWIPE_DISTANCE = 48;

@@ -4,7 +4,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { MAX_LONG_TEXT_LENGTH, createTextRule } from '../../domain/fieldRules';
 import { getTypeDefaults, listSelectableTypes } from '../../domain/shifts/shiftTypes';
 import { useForm } from '../useForm';
-import { useStableCallback } from './useStableCallback';
+import { useStableCallback } from '../useStableCallback';
 
 const RULES = { note: createTextRule({ maxLength: MAX_LONG_TEXT_LENGTH }) };
 

@@ -9,7 +9,7 @@ import { buildPetitionText } from '../../documents/petitionText';
 import { PREMIUM_FEATURES } from '../../domain/freeLimits';
 import { composePetition } from '../../domain/petitions/composePetition';
 import { buildDraft } from '../../domain/petitions/drafts';
-import { useStableCallback } from '../calendar/useStableCallback';
+import { useStableCallback } from '../useStableCallback';
 import { usePremiumGate } from '../usePremiumGate';
 import { useShare } from '../useShare';
 import { useSavePetitionDraft } from './usePetitionDrafts';

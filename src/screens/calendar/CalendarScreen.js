@@ -10,7 +10,7 @@ import { findLeaveOnDate } from '../../domain/shifts/requiredHours';
 import { listSelectableTypes } from '../../domain/shifts/shiftTypes';
 import { useQuickAdd } from '../../hooks/calendar/useQuickAdd';
 import { useShiftMonth } from '../../hooks/calendar/useShiftMonth';
-import { useStableCallback } from '../../hooks/calendar/useStableCallback';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { getMonth } from '../../utils/dates';
 import { CalendarLinks } from './CalendarLinks';
 import { DaySheet } from './DaySheet';

@@ -47,13 +47,17 @@ export const MonthSection = ({ month }) => {
         value: summary?.pay ? formatMoney(summary.pay.netKurus) : NO_VALUE,
     };
 
+    // Police shifts are ordinary working time, so a month of them has no figure to show.
+    const isPayShown = !isReference || summary?.hasPayableHours;
+    const entryCountMetric = { label: t('home.month.entryCount'), value: summary?.entryCount ?? NO_VALUE };
+
     return (
         <Section
             title={t('home.month.title')}
             action={{ label: t('home.month.openCalendar'), onPress: openCalendar }}
-            note={isReference && summary?.hasPayableHours && t('home.month.referenceNote')}
+            note={isReference && isPayShown && t('home.month.referenceNote')}
         >
-            <MetricPanel metrics={[...hourMetrics, payMetric]} />
+            <MetricPanel metrics={[...hourMetrics, isPayShown ? payMetric : entryCountMetric]} />
             {summary?.missingPayReason === 'workScheduleUnknown' && (
                 <InlineAlert
                     tone="accent"

@@ -19,6 +19,7 @@ export const OfficialSourceLinks = () => {
                         key={domain}
                         role="link"
                         label={domain}
+                        style={styles.link}
                         onPress={() => openLink(`https://www.${domain}`)}
                     />
                 ))}
@@ -28,5 +29,6 @@ export const OfficialSourceLinks = () => {
 };
 
 const styles = StyleSheet.create({
-    links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.md },
+    links: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -spacing.sm },
+    link: { flexGrow: 1, minWidth: '50%', justifyContent: 'flex-start' },
 });

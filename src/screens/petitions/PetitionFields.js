@@ -3,7 +3,7 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { useSettings } from '../../context/SettingsContext';
 import { findProfileChanges } from '../../domain/petitions/inputs';
-import { useStableCallback } from '../../hooks/calendar/useStableCallback';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { PetitionField } from './PetitionField';
 import { SaveToProfileOffer } from './SaveToProfileOffer';
 import { TemplateNote } from './TemplateNote';

@@ -1,20 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
-import { Touchable } from '../../components/Touchable';
 import { ROUTES } from '../../config/routes';
 import { getMonthlyChange } from '../../domain/salary/salaryHistory';
-import { sizes, spacing } from '../../theme/tokens';
 import { formatMonthName } from '../../utils/dateFormat';
 import { formatMoney } from '../../utils/numberFormat';
 import { formatChangeBase, formatSalaryChange, getChangeColor } from '../../utils/salaryFormat';
 
-// A change is too wide for ListRow's value column on a narrow phone, so here each of the two lines wraps by itself.
 export const SalaryMonthRow = memo(({ history, index }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
@@ -37,48 +31,17 @@ export const SalaryMonthRow = memo(({ history, index }) => {
     const change = getMonthlyChange(history, index);
     const itemCountText = itemCount > 0 ? t('salary.itemCount', { count: itemCount }) : t('salary.netOnly');
 
-    return (
-        <Touchable style={styles.row} onPress={openDetail}>
-            <View style={styles.lines}>
-                <View style={styles.line}>
-                    <AppText variant="bodyMedium">{formatMonthName(month)}</AppText>
-                    {raiseTag}
-                    <AppText variant="bodyStrong" isTabular style={styles.value}>
-                        {formatMoney(netKurus)}
-                    </AppText>
-                </View>
-                <View style={styles.line}>
-                    <AppText variant="secondary" color="textSecondary">
-                        {change?.hasGap ? formatChangeBase(change) : itemCountText}
-                    </AppText>
-                    {change && !change.isLocked && (
-                        <AppText
-                            variant="secondary"
-                            color={getChangeColor(change)}
-                            isTabular
-                            style={styles.value}
-                        >
-                            {formatSalaryChange(change)}
-                        </AppText>
-                    )}
-                </View>
-            </View>
-            <Icon name="chevron-right" size={20} color="textTertiary" />
-        </Touchable>
-    );
-});
+    const isChangeShown = change && !change.isLocked;
 
-const styles = StyleSheet.create({
-    row: {
-        minHeight: sizes.row,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.sm,
-        paddingLeft: spacing.lg,
-        paddingRight: spacing.md,
-        paddingVertical: 10,
-    },
-    lines: { flex: 1, gap: 2 },
-    line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-    value: { marginLeft: 'auto', maxWidth: '100%', textAlign: 'right' },
+    return (
+        <ListRow
+            title={formatMonthName(month)}
+            tag={raiseTag}
+            subtitle={change?.hasGap ? formatChangeBase(change) : itemCountText}
+            value={formatMoney(netKurus)}
+            valueDetail={isChangeShown && formatSalaryChange(change)}
+            valueDetailColor={isChangeShown ? getChangeColor(change) : undefined}
+            onPress={openDetail}
+        />
+    );
 });

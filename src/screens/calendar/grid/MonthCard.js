@@ -10,7 +10,7 @@ import { MonthSelector } from '../../../components/MonthSelector';
 import { TextLink } from '../../../components/TextLink';
 import { useToday } from '../../../context/TodayContext';
 import { useMonthSwipe } from '../../../hooks/calendar/useMonthSwipe';
-import { useStableCallback } from '../../../hooks/calendar/useStableCallback';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { createThemedStyles } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import { addMonths, getMonth } from '../../../utils/dates';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { useSalaryItems } from '../../../hooks/salary/useSalaryHistory';
-import { useStableCallback } from '../../../hooks/calendar/useStableCallback';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { formatMonth } from '../../../utils/dateFormat';
 import { AddItemRow } from './AddItemRow';
 import { DutyEstimateRow } from './DutyEstimateRow';
