@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { clearAppData, seedServices } from '../dev/seedServices';
 import {
     advanceTime,
-    choose,
     launchApp,
     openApp,
     press,
@@ -10,6 +9,7 @@ import {
     returnToForeground,
     waitForIdle,
 } from './support/app';
+import { passOnboarding } from './support/onboarding';
 import { buyPremium, openPaywallFromSettings } from './support/premium';
 import { readRows } from './support/testDatabase';
 import { createTestServices } from './support/testServices';
@@ -191,10 +191,7 @@ test('activates premium with Restore after a reinstall', async () => {
     await buyPremium();
     await clearAppData(services);
     await restartApp(services);
-    await choose(/Öğretmen/);
-    await press(/Katsayı bağımsızdır/, 'checkbox');
-    await press('Devam');
-    await press('Atla');
+    await passOnboarding();
     await press('Ayarlar');
     expect(getStatusRow()).toHaveTextContent(FREE);
 

@@ -109,6 +109,14 @@ test.each([
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('opens Coefficients and Sources', async () => {
+    await openSettings();
+
+    await press('Katsayılar ve kaynaklar');
+
+    expect(screen.getAllByText('1,575512')[0]).toBeOnTheScreen();
+});
+
 test('shows the version of package.json', async () => {
     await openSettings();
 
