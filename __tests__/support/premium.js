@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { press } from './app';
 
-/** Returns the Paywall's heading, or null while the Paywall is not the top screen. */
-export const queryPaywall = () => screen.queryByRole('heading', { name: 'Katsayı Premium' });
+/**
+ * Returns the Paywall's heading, or null while the Paywall is not the top screen. On Android the hidden
+ * navigation header holds a second one.
+ */
+export const queryPaywall = () => screen.queryAllByRole('heading', { name: 'Katsayı Premium' })[0] ?? null;
 
 /** Presses Buy on the open Paywall, with or without a trial offer. */
 export const buyPremium = () => press(/^(Ücretsiz denemeyi başlat|Premium’a geç)$/);
