@@ -50,7 +50,7 @@ test('shows the last salary and its change', async () => {
     });
 
     expect(screen.getByRole('button', { name: /Eylül 2026/ })).toHaveTextContent(
-        /₺44\.000,00\+₺4\.000 \(\+%10\)/,
+        /₺44\.000,00Önceki aya göre\+₺4\.000 \(\+%10\)/,
     );
 });
 
