@@ -7,7 +7,7 @@ const PROFESSION_NAMES = {
     admin: /İdari personel/,
 };
 
-const PROMPT_FIELD_LABELS = { fullName: 'Ad soyad', title: 'Unvan', institution: 'Kurum' };
+const PROMPT_FIELD_LABELS = { fullName: 'Adı Soyadı', title: 'Unvanı', institution: 'Kurumu' };
 
 const fillProfilePrompt = async (app, { serviceStartDate, ...textValues }) => {
     for (const [name, text] of Object.entries(textValues)) {
