@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import { toDateString } from '../../src/utils/dates';
 import { buildSampleData } from '../sampleData';
+import { generateYears } from '../sampleData/generateYears';
 import { clearAppData, seedServices } from '../seedServices';
 import { NOW_STORAGE_KEY, createBrowserServices } from './browserServices';
 
@@ -29,14 +30,20 @@ const startPreview = async () => {
         localStorage.setItem(NOW_STORAGE_KEY, dateTime);
     };
 
-    /** Takes the options of seedServices. With `sample`, a profession, they are merged over its sample data. */
-    const seed = ({ sample, settings, tables, isPremium }) => {
+    /**
+     * Takes the options of seedServices. With `sample`, a profession, they are merged over its sample data, and
+     * `yearCount` replaces that data with as many years of a heavy user's records.
+     */
+    const seed = ({ sample, yearCount, settings, tables, isPremium }) => {
         const today = toDateString(services.clock.now());
         const sampleData =
             sample && buildSampleData({ profession: sample, today, createId: services.createId });
+        const baseTables = yearCount
+            ? generateYears({ yearCount, today, createId: services.createId })
+            : sampleData?.tables;
         return seedServices(services, {
             settings: { ...sampleData?.settings, ...settings },
-            tables: { ...sampleData?.tables, ...tables },
+            tables: { ...baseTables, ...tables },
             isPremium,
         });
     };
