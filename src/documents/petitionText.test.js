@@ -15,7 +15,7 @@ test('writes a whole annual leave petition', () => {
         '14.10.2026',
         'IĞDIR DEVLET HASTANESİ BAŞHEKİMLİĞİNE',
         'Konu: Yıllık izin talebi',
-        'Iğdır Devlet Hastanesi bünyesinde Sağlık Teknikeri olarak görev yapmaktayım. 657 sayılı Devlet Memurları Kanunu’nun 102. ve 103. maddeleri uyarınca, 2026 yılı yıllık iznimden 5 günü 02.11.2026 tarihinden itibaren kullanmak istiyorum. İznimin bitiminde, 09.11.2026 tarihinde görevime başlayacağım.',
+        'Iğdır Devlet Hastanesi bünyesinde Sağlık Teknikeri olarak görev yapmaktayım. 657 sayılı Devlet Memurları Kanunu’nun 102. ve 103. maddeleri uyarınca, 2026 yılına ait yıllık iznimin 5 gününü 02.11.2026 tarihinden itibaren kullanmak istiyorum. İznimin bitiminde, 09.11.2026 tarihinde görevime başlayacağım.',
         'İzin süresince bulunacağım adres: Sahil Mah. Martı Sok. No: 4 Ayvalık/Balıkesir',
         'Gereğini arz ederim.',
         'Şükrü İĞDELİ\nSağlık Teknikeri',
