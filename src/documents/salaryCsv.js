@@ -9,11 +9,13 @@ import { KURUS_PER_LIRA } from '../utils/numberFormat';
 const COLUMNS = ['year', 'month', 'net', 'isRaiseMonth', 'kind', 'label', 'amount'];
 const LINE_BREAK = '\r\n';
 
+const AMOUNT_PATTERN = /^-?\d+,\d{2}$/;
 // Text that a spreadsheet would run as a formula, or convert to a number or a date.
-const NON_TEXT_PATTERN = /^[=+\-@\t\r]|^[\d\s.,:/%-]+$/;
+const NON_TEXT_PATTERN = /[=+\-@\t\r]|[\d\s.,:/%-]+$/;
+// escapeFormulae tests the strings of every column, so its pattern exempts amounts, which must stay numbers.
+const ESCAPED_CELL_PATTERN = new RegExp(`^(?!${AMOUNT_PATTERN.source})(?:${NON_TEXT_PATTERN.source})`);
 
-// papaparse's escapeFormulae applies to every cell, and would turn a negative amount into text too.
-const escapeLabel = label => (NON_TEXT_PATTERN.test(label) ? `'${label}` : label);
+const escapeAmountLikeLabel = label => (AMOUNT_PATTERN.test(label) ? `'${label}` : label);
 
 const formatAmountCell = kurus => Big(kurus).div(KURUS_PER_LIRA).toFixed(2).replace('.', ',');
 
@@ -28,7 +30,7 @@ const buildMonthRows = ({ month, netKurus, isRaiseMonth, items }) => {
     const itemRows = items.map(({ kind, label, amountKurus }) => ({
         ...period,
         kind: translate(`salary.kinds.${kind}`),
-        label: escapeLabel(label ?? ''),
+        label: escapeAmountLikeLabel(label ?? ''),
         amount: formatAmountCell(getSignedKurus(kind, amountKurus)),
     }));
     return [monthRow, ...itemRows];
@@ -40,6 +42,10 @@ export const buildSalaryCsv = salaryMonths => {
         fields: COLUMNS.map(column => translate(`salary.csv.columns.${column}`)),
         data: salaryMonths.flatMap(buildMonthRows).map(row => COLUMNS.map(column => row[column])),
     };
-    const text = Papa.unparse(table, { delimiter: ';', newline: LINE_BREAK });
+    const text = Papa.unparse(table, {
+        delimiter: ';',
+        newline: LINE_BREAK,
+        escapeFormulae: ESCAPED_CELL_PATTERN,
+    });
     return `${Papa.BYTE_ORDER_MARK}${text}${LINE_BREAK}`;
 };

@@ -21,16 +21,17 @@ test('writes semicolons, decimal commas, signed amounts and CRLF', () => {
         '\uFEFFYıl;Ay;Net maaş;Zam ayı;Kalem türü;Açıklama;Kalem tutarı\r\n' +
             '2026;Ağustos;44250,75;Hayır;;;\r\n' +
             '2026;Ağustos;;;Döner sermaye;"Döner; Ağustos";4200,50\r\n' +
-            "2026;Ağustos;;;Kesinti;'=1+1;-1500,05\r\n" +
+            `2026;Ağustos;;;Kesinti;"'=1+1";-1500,05\r\n` +
             '2026;Ağustos;;;Nöbet;;0,00\r\n',
     );
 });
 
 test.each([
     ['-1500,00', "'-1500,00"],
-    ['@SUM(A1)', "'@SUM(A1)"],
-    ['007', "'007"],
-    ['1/12', "'1/12"],
+    ['@SUM(A1)', `"'@SUM(A1)"`],
+    ['-1500,00+A1', `"'-1500,00+A1"`],
+    ['007', `"'007"`],
+    ['1/12', `"'1/12"`],
     ['2. taksit', '2. taksit'],
     ['"Ek" ödeme', '"""Ek"" ödeme"'],
 ])('keeps the label %s as text', (label, expectedCell) => {
