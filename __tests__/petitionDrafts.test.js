@@ -93,6 +93,32 @@ test('updates a reopened draft in place', async () => {
     expect(await readDraftInputs(database)).toMatchObject([{ dayCount: '9' }]);
 });
 
+test.each(['Kopyala', 'Paylaş'])(
+    'keeps guarding the edits of a reopened draft after %s',
+    async buttonName => {
+        await openDrafts();
+        await press(/^Yıllık izin,/);
+        await choose('Bilgiler');
+        await typeText('İzin süresi', '9');
+        await press(buttonName);
+
+        await press('Geri');
+
+        expect(screen.getByText('Değişiklikler kaydedilmedi')).toBeOnTheScreen();
+    },
+);
+
+test('keeps guarding the edits made since the first save after Kopyala', async () => {
+    await openAnnualLeave({ isPremium: true });
+    await press('Taslağı kaydet');
+    await typeText('İzin süresi', '9');
+    await press('Kopyala');
+
+    await press('Geri');
+
+    expect(screen.getByText('Değişiklikler kaydedilmedi')).toBeOnTheScreen();
+});
+
 test('keeps guarding the typed values when the save fails', async () => {
     const { database } = await openAnnualLeave({ isPremium: true });
     await typeText('İzin süresi', '7');

@@ -115,6 +115,17 @@ describe('form', () => {
         expect(screen.getByText('Değişiklikler kaydedilmedi')).toBeOnTheScreen();
     });
 
+    test('asks before discarding typed values after a PDF that was only previewed', async () => {
+        await openAnnualLeave({ isPremium: true });
+        await fillAnnualLeave();
+        await press('PDF');
+        await press('Geri');
+
+        await press('Geri');
+
+        expect(screen.getByText('Değişiklikler kaydedilmedi')).toBeOnTheScreen();
+    });
+
     test.each(['Kopyala', 'Paylaş'])('leaves without a question after %s', async buttonName => {
         await openAnnualLeave();
         await fillAnnualLeave();

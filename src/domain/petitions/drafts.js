@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import { mapValues } from '../../utils/collections';
 import { MAX_LONG_TEXT_LENGTH } from '../fieldRules';
+import { timestampSchema } from '../valueSchemas';
 import { canHoldInput } from './fields';
 import { TEMPLATE_IDS, getTemplate } from './templates';
 
@@ -25,11 +26,7 @@ export const petitionDraftSchema = v.config(
             templateId: v.picklist(TEMPLATE_IDS),
             // Serializing again drops the text of a repeated key, which listDraftTexts would not see.
             valuesJson: v.pipe(v.string(), v.parseJson(), v.check(isPlainObject), v.stringifyJson()),
-            updatedAt: v.pipe(
-                v.string(),
-                v.isoTimestamp(),
-                v.check(timestamp => !Number.isNaN(Date.parse(timestamp))),
-            ),
+            updatedAt: timestampSchema,
         }),
         v.check(hasValidInputs, 'valuesJson must map field keys of templateId to valid inputs or null'),
     ),

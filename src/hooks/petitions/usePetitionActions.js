@@ -24,24 +24,31 @@ export const usePetitionActions = (template, form, openedDraftId) => {
     const storeDraft = useSavePetitionDraft();
     const openShareSheet = useShare(({ shareService }, text) => shareService.shareText({ text }));
     const [draftId] = useState(() => openedDraftId ?? createId());
+    const [hasStoredDraft, setHasStoredDraft] = useState(Boolean(openedDraftId));
 
     const buildText = () => buildPetitionText(composePetition(template, form));
 
+    // Exported text outlives the form, but it does not update a stored draft, whose edits must stay guarded.
+    const markExported = () => {
+        if (!hasStoredDraft) {
+            form.markClean();
+        }
+    };
+
     const copyText = () => {
         clipboard.copyText(buildText());
-        form.markClean();
+        markExported();
         const hasBlanks = Object.keys(form.errors).length > 0;
         showToast({ message: t(hasBlanks ? 'petitions.copiedWithBlanks' : 'petitions.copied') });
     };
 
     const shareText = async () => {
         if (await openShareSheet(buildText())) {
-            form.markClean();
+            markExported();
         }
     };
 
     const openPdf = () => {
-        form.markClean();
         navigation.navigate(ROUTES.PDF_PREVIEW, {
             html: buildPetitionHtml(composePetition(template, form)),
             fileName: buildPetitionFileName(template, form.values.petitionDate),
@@ -53,6 +60,7 @@ export const usePetitionActions = (template, form, openedDraftId) => {
         const draft = buildDraft({ id: draftId, templateId: template.id, inputs: form.inputs, updatedAt });
         const { isSuccess } = await storeDraft(draft);
         if (isSuccess) {
+            setHasStoredDraft(true);
             form.markClean();
             showToast({ message: t('petitions.drafts.saved') });
         }
