@@ -1,5 +1,6 @@
 // Legal values by group. A group is a list of consecutive periods, each { periodStart, periodEnd, values }, where a
 // value is { value, evidence, source }. A null periodEnd means that the period lasts until the rule changes.
+// `source` names the document that issued the value, and is omitted when that document is not known.
 import budget from '../data/rates/budget.json';
 import coefficients from '../data/rates/coefficients.json';
 import deductions from '../data/rates/deductions.json';
@@ -27,4 +28,4 @@ export const getPeriodValues = period => mapValues(period.values, ({ value }) =>
 
 /** Lists the distinct { label, reference, secondarySources } that `citedValues` name in their `source`. */
 export const listSources = citedValues =>
-    [...new Set(citedValues.map(({ source }) => source))].map(sourceId => sources[sourceId]);
+    [...new Set(citedValues.map(({ source }) => source))].filter(Boolean).map(sourceId => sources[sourceId]);

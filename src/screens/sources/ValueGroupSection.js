@@ -1,41 +1,33 @@
 import { useTranslation } from 'react-i18next';
-import { AmountGroup } from '../../components/AmountGroup';
-import { AmountLine } from '../../components/AmountLine';
 import { InlineAlert } from '../../components/InlineAlert';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { Section } from '../../components/Section';
 import { Tag } from '../../components/Tag';
 import { useToday } from '../../context/TodayContext';
-import { VALUE_GROUPS, findPeriod, isPeriodOutdated, listSources } from '../../domain/datedValues';
+import { VALUE_GROUPS, findPeriod, isPeriodOutdated } from '../../domain/datedValues';
 import { getMonth } from '../../utils/dates';
-import { SourceRow } from './SourceRow';
+import { CitedLines } from './CitedLines';
 import { formatPeriod, formatValue, formatValueName } from './valueFormat';
 
 const PeriodCard = ({ valueGroup, period, isInUse }) => {
     const { t } = useTranslation();
+    const lines = Object.entries(period.values).map(([name, { value, evidence, source }]) => ({
+        key: name,
+        label: formatValueName(valueGroup, name),
+        value: formatValue(valueGroup, name, value),
+        evidence,
+        source,
+    }));
     return (
         <ListSection>
             <ListRow title={formatPeriod(period)} tag={isInUse && <Tag label={t('sources.inUse')} />} />
-            <AmountGroup>
-                {Object.entries(period.values).map(([name, { value, evidence }]) => (
-                    <AmountLine
-                        key={name}
-                        label={formatValueName(valueGroup, name)}
-                        detail={t(`sources.evidence.${evidence}`)}
-                        value={formatValue(valueGroup, name, value)}
-                        valueColor="text"
-                    />
-                ))}
-            </AmountGroup>
-            {listSources(Object.values(period.values)).map(source => (
-                <SourceRow key={source.label} source={source} />
-            ))}
+            <CitedLines lines={lines} />
         </ListSection>
     );
 };
 
-/** Every period of a value group, newest first, with the evidence of each value and the period's sources. */
+/** Every period of a value group, newest first, with the evidence and the source of each value. */
 export const ValueGroupSection = ({ valueGroup }) => {
     const { t } = useTranslation();
     const month = getMonth(useToday());
