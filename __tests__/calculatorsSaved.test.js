@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildInsertCommand } from '../src/database/commands';
 import { isValidSavedCalculation } from '../src/domain/savedCalculations';
-import { choose, openApp, press, typeText, waitForIdle } from './support/app';
+import { advanceTime, choose, openApp, press, typeText, waitForIdle } from './support/app';
 import { buildSavedRaise, buildSavedRaises, getResultBar, openCalculator } from './support/calculators';
 import { readRows } from './support/testDatabase';
 
@@ -129,6 +129,19 @@ describe('the free limit', () => {
         expect(await readSavedRows(services)).toHaveLength(5);
     });
 
+    test('stores only the fifth calculation for a double tap', async () => {
+        const services = await openFilledCalculator(seedRows(4));
+        await press('Kaydet');
+        const saveButton = screen.getAllByRole('button', { name: 'Kaydet' }).at(-1);
+
+        fireEvent.press(saveButton);
+        await advanceTime(100);
+        fireEvent.press(saveButton);
+        await waitForIdle();
+
+        expect(await readSavedRows(services)).toHaveLength(5);
+    });
+
     test('saves the sixth calculation after a purchase', async () => {
         const services = await openFilledCalculator(seedRows(5));
         await press('Kaydet');
@@ -195,7 +208,7 @@ describe('the list', () => {
         await openList(seedRows(2));
 
         expect(screen.getAllByRole('button', { name: /Kayıt \d/ })[0]).toHaveTextContent(
-            /Kayıt 2Zam₺63.000,0002.10.2026/,
+            /Kayıt 2₺63.000,00Zam · 02.10.2026/,
         );
     });
 
@@ -230,6 +243,27 @@ describe('the list', () => {
         await press('Sil: Kayıt 1');
 
         expect(await readSavedRows(services)).toMatchObject([{ title: 'Kayıt 2' }]);
+    });
+
+    test('keeps the row that moves under a double tap on a delete button', async () => {
+        const services = await openList(seedRows(2));
+        await press('Düzenle');
+
+        fireEvent.press(screen.getByRole('button', { name: 'Sil: Kayıt 2' }));
+        await advanceTime(200);
+        await press('Sil: Kayıt 1');
+
+        expect(await readSavedRows(services)).toMatchObject([{ title: 'Kayıt 1' }]);
+    });
+
+    test('updates the default title of a reopened calculation to its new rate', async () => {
+        await openList({ tables: { saved_calculations: [{ ...buildSavedRaise(0), title: '%5 zam' }] } });
+        await press(/%5 zam/);
+        await typeText('Zam oranı', '10');
+
+        await press('Kaydet');
+
+        expect(screen.getByLabelText('Başlık')).toHaveDisplayValue('%10 zam');
     });
 
     test('restores the only row from the empty state with Undo', async () => {

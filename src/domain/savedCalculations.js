@@ -2,11 +2,12 @@
 // typed them; resultJson holds the one figure that the list shows. Stored rows and backups outlive app versions,
 // so a field added here must be optional.
 import * as v from 'valibot';
-import { MINUTES_PER_DAY, isValidDate } from '../utils/dates';
+import { MINUTES_PER_DAY } from '../utils/dates';
 import { DUTY_HOUR_FIELDS } from './pay/dutyPay';
 import { LESSON_HOUR_FIELDS } from './pay/extraLessonPay';
 import { PART_DAY_THIRDS } from './pay/travelAllowance';
 import { ALLOWANCE_GRADES, EDUCATION_LEVELS, TAX_BRACKETS, TITLE_GROUPS } from './profile';
+import { countSchema, dateSchema, monthSchema } from './valueSchemas';
 
 const TEXT_FIELDS = {
     extraLesson: LESSON_HOUR_FIELDS,
@@ -17,12 +18,6 @@ const TEXT_FIELDS = {
     leave: ['completedYears'],
 };
 
-const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-const dateSchema = v.pipe(v.string(), v.check(isValidDate));
-const monthSchema = v.pipe(
-    v.string(),
-    v.check(month => isValidDate(`${month}-01`)),
-);
 const taxpayerEntries = { taxBracket: v.picklist(TAX_BRACKETS), isContractStaff: v.boolean() };
 const overtimeEntrySchema = v.strictObject({
     date: dateSchema,

@@ -10,6 +10,7 @@ import { useSavedCalculationCount, useStoreSavedCalculation } from './useSavedCa
 /**
  * The steps of saving a calculator's `inputs` and `result`: the free limit, the title sheet and the write.
  * `storedCalculation` is the { id, title } that the screen was reopened with or last saved, which Save updates.
+ * A title that the user left at its default follows `defaultTitle`, so it never names a stale month or rate.
  */
 export const useSaveCalculation = ({ type, inputs, result, defaultTitle, onSaved }) => {
     const { t } = useTranslation();
@@ -18,7 +19,13 @@ export const useSaveCalculation = ({ type, inputs, result, defaultTitle, onSaved
     const { isPremium, runWithPremium } = usePremiumGate();
     const savedCount = useSavedCalculationCount().data;
     const storeCalculation = useStoreSavedCalculation();
-    const [storedCalculation, setStoredCalculation] = useState(useReopenedCalculation());
+    const reopenedCalculation = useReopenedCalculation();
+    const [storedCalculation, setStoredCalculation] = useState(
+        reopenedCalculation && {
+            ...reopenedCalculation,
+            hasDefaultTitle: reopenedCalculation.title === defaultTitle,
+        },
+    );
     const [sheet, setSheet] = useState({ isVisible: false, title: '' });
     const isPaywallPending = useRef(false);
     const limit = getSavedCalculationLimit(isPremium);

@@ -7,9 +7,12 @@ import { Section } from '../../../components/Section';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { FREE_SAVED_CALCULATION_COUNT, PREMIUM_FEATURES } from '../../../domain/freeLimits';
 import { useDeleteCalculationWithUndo } from '../../../hooks/calculators/useDeleteCalculationWithUndo';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { usePremiumGate } from '../../../hooks/usePremiumGate';
 import { spacing } from '../../../theme/tokens';
 import { SavedCalculationRow } from './SavedCalculationRow';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 const ListHeader = ({ savedCount }) => {
     const { t } = useTranslation();
@@ -29,9 +32,19 @@ export const SavedCalculationList = ({ rows }) => {
     const deleteWithUndo = useDeleteCalculationWithUndo(rows.length);
     const [isEditing, setIsEditing] = useState(false);
 
+    // The next row moves under the finger, so the second tap of a double tap would delete it too.
+    const handleDeletePress = useExclusiveAction(async row => {
+        await deleteWithUndo(row);
+        await new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+    });
+
     const renderRow = ({ item, index }) => (
         <ListItemFrame isFirst={index === 0} isLast={index === rows.length - 1}>
-            <SavedCalculationRow row={item} isEditing={isEditing} onDelete={deleteWithUndo} />
+            <SavedCalculationRow
+                row={item}
+                isEditing={isEditing}
+                onDelete={isEditing ? handleDeletePress : deleteWithUndo}
+            />
         </ListItemFrame>
     );
 

@@ -62,8 +62,7 @@ export const SavedCalculationRow = ({ row, isEditing, onDelete }) => {
     const contentProps = {
         leading: <IconBadge icon={TOOLS[type].icon} />,
         title,
-        subtitle: t(`tools.${type}`),
-        valueDetail: formatNumericDate(toDateString(new Date(row.createdAt))),
+        subtitle: `${t(`tools.${type}`)} · ${formatNumericDate(toDateString(new Date(row.createdAt)))}`,
         value: formatResult(JSON.parse(row.resultJson)),
     };
 
