@@ -137,6 +137,26 @@ test('restores a deleted entry with Undo', async () => {
     expect(await readEntries()).toEqual([OCTOBER_ENTRY]);
 });
 
+test('shows the stored rate of an entry restored after the rate was changed', async () => {
+    await openOvertime([OCTOBER_ENTRY]);
+    await press(/Sayım/);
+    await press('Sil');
+    await typeText('Saat ücreti', '200');
+
+    await press('Geri al');
+
+    expectResult('₺150,08');
+});
+
+test('stores a rate typed just before leaving', async () => {
+    const { readEntries } = await openOvertime([OCTOBER_ENTRY]);
+
+    fireEvent.changeText(screen.getByLabelText('Saat ücreti'), '200');
+    await press('Geri');
+
+    expect(await readEntries()).toMatchObject([{ hourlyRateKurus: 20000 }]);
+});
+
 test('rejects an entry above 24 hours', async () => {
     await openOvertime();
 

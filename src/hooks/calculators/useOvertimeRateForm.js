@@ -13,6 +13,8 @@ export const useOvertimeRateForm = ({ month, entries, hourlyRateKurus }) => {
     const updateRate = useUpdateOvertimeRate();
     const form = useForm({ rules: OVERTIME_RULES, initialInputs: buildInputs(hourlyRateKurus) });
     const [formMonth, setFormMonth] = useState(month);
+    const hasEntries = entries.length > 0;
+    const [hadEntries, setHadEntries] = useState(hasEntries);
     const writeTimers = useRef({});
     const rateBeforeEditing = useRef(null);
 
@@ -21,13 +23,21 @@ export const useOvertimeRateForm = ({ month, entries, hourlyRateKurus }) => {
         form.resetInputs(hourlyRateKurus ? buildInputs(hourlyRateKurus) : form.inputs);
     }
 
+    // An entry restored to an emptied month brings its own rate, which may differ from the one typed meanwhile.
+    if (hadEntries !== hasEntries) {
+        setHadEntries(hasEntries);
+        if (hasEntries) {
+            form.resetInputs(buildInputs(hourlyRateKurus));
+        }
+    }
+
     const changeRate = text => {
         form.updateInputs({ hourlyRate: text });
         // Erasing "100" passes through "10" and "1", so invalid text restores the rate from before the edit.
         const rateKurus = OVERTIME_RULES.hourlyRate(text).value ?? rateBeforeEditing.current?.[month];
         // The timer outlives the screen, so a rate typed just before leaving is still written.
         clearTimeout(writeTimers.current[month]);
-        if (rateKurus && entries.length > 0) {
+        if (rateKurus && hasEntries) {
             writeTimers.current[month] = setTimeout(() => updateRate(month, rateKurus), WRITE_DELAY_MS);
         }
     };
