@@ -45,6 +45,18 @@ describe('planning', () => {
         expect(screen.getByText('8 gün')).toBeOnTheScreen();
     });
 
+    test('names the error of a stored leave before the service start instead of opening its petition', async () => {
+        await openPlanner({
+            settings: { serviceStartDate: '2027-01-08' },
+            tables: { leaves: [{ id: 'early', startDate: '2027-01-04', endDate: '2027-01-05' }] },
+        });
+        await press(/^4 Oca/);
+
+        await press('Dilekçe hazırla');
+
+        expect(screen.getByText('İzin, göreve başlama tarihinizden önce başlayamaz.')).toBeOnTheScreen();
+    });
+
     test('saves once on a double tap', async () => {
         const { database } = await openPlanner();
         await planLeave(RANGE);

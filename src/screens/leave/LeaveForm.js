@@ -69,7 +69,7 @@ export const LeaveForm = ({ records, leaveId, startDate }) => {
         <Button
             icon="file-document-outline"
             label={t('leave.editor.openPetition')}
-            onPress={openLeavePetition}
+            onPress={() => form.submit(openLeavePetition)}
         />
     ) : (
         <>
