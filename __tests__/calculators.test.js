@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { choose, press, toggleSwitch, typeText } from './support/app';
 import { getResultBar, openCalculator } from './support/calculators';
+import { readRows } from './support/testDatabase';
 
 const OUTDATED_MESSAGE = /Değerler güncel olmayabilir/;
 
@@ -253,5 +254,24 @@ describe('raise', () => {
         await typeText('Zam oranı', '101');
 
         expect(screen.getByText('Oran 0 ile 100 arasında olmalı.')).toBeOnTheScreen();
+    });
+});
+
+describe('saving choices to the Profile', () => {
+    const OFFER_NAME = /Seçimlerimi profilime kaydet/;
+
+    test('is not offered while the choices match the Profile', async () => {
+        await openCalculator('Ek ders ve DYK');
+
+        expect(screen.queryByRole('button', { name: OFFER_NAME })).toBeNull();
+    });
+
+    test('stores only the choices that changed', async () => {
+        const { database } = await openCalculator('Ek ders ve DYK');
+        await choose('%20');
+
+        await press(OFFER_NAME);
+
+        expect(await readRows(database, 'settings')).toMatchObject([{ taxBracket: 2, educationLevel: null }]);
     });
 });

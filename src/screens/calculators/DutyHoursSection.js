@@ -27,7 +27,12 @@ export const DutyHoursSection = ({ form }) => {
     const hasHealthFields = isHealthGroup && isExpanded;
     // An invalid field stays after a change of title group, because its error still blocks the result.
     const increasedFields = INCREASED_HOUR_FIELDS.filter(field => hasHealthFields || form.errors[field]);
-    const { dutyHourRates, onCallHourRates } = getCoefficientSet(month) ?? {};
+    const { dutyHourRates, onCallHourRates, schoolDutyWeeklyHours } = getCoefficientSet(month) ?? {};
+
+    const schoolDutyNote =
+        titleGroup === 'teacher' &&
+        schoolDutyWeeklyHours > 0 &&
+        t('calculators.duty.schoolDutyNote', { weeklyHours: schoolDutyWeeklyHours });
 
     const formatRate = hourRate => hourRate && formatHourRate(hourRate);
     const renderHoursRow = (field, hint) => (
@@ -44,7 +49,7 @@ export const DutyHoursSection = ({ form }) => {
         <MonthSection
             form={form}
             title={t('calculators.duty.hoursTitle')}
-            note={hasHealthFields && t('calculators.duty.increaseNote')}
+            note={hasHealthFields ? t('calculators.duty.increaseNote') : schoolDutyNote}
         >
             {renderHoursRow('dutyHours', formatRate(dutyHourRates?.[titleGroup]))}
             {renderHoursRow(

@@ -1,15 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { InlineAlert } from '../../components/InlineAlert';
+import { ListSection } from '../../components/ListSection';
 import { OutdatedBanner } from '../../components/pay/OutdatedBanner';
 import { PayBreakdown } from '../../components/pay/PayBreakdown';
 import { PeriodFootnote } from '../../components/pay/PeriodFootnote';
+import { useSettings } from '../../context/SettingsContext';
+import { getProfileChanges } from '../../domain/calculators/profileChanges';
 import { FIRST_COEFFICIENT_MONTH } from '../../domain/coefficients';
 import { sumHours } from '../../domain/pay/arithmetic';
+import { useReopenedCalculation } from '../../hooks/calculators/useCalculatorForm';
 import { formatMonth } from '../../utils/dateFormat';
 import { getYear } from '../../utils/dates';
 import { formatHours } from '../../utils/numberFormat';
 import { CalculatorLayout } from './CalculatorLayout';
 import { EmptyBreakdown } from './EmptyBreakdown';
+import { SaveToProfileRow } from './SaveToProfileRow';
 
 /**
  * A CalculatorLayout for pay that depends on the dated values of the form's month. `pay` is null for invalid input
@@ -33,6 +38,8 @@ export const PayCalculatorLayout = ({
         : t('calculators.noRates', { year: getYear(FIRST_COEFFICIENT_MONTH) });
     const totalHours = form.values ? sumHours(hourFields.map(field => form.values[field])) : 0;
     const hasBreakdown = pay?.earnings.length > 0;
+    const profileChanges = getProfileChanges(form.inputs, useSettings());
+    const isReopened = Boolean(useReopenedCalculation());
 
     return (
         <CalculatorLayout
@@ -58,6 +65,15 @@ export const PayCalculatorLayout = ({
             {hasBreakdown && <PayBreakdown pay={pay} totalLabel={resultLabel} />}
             {hasRates && !hasBreakdown && (
                 <EmptyBreakdown form={form} message={t(`calculators.${type}.empty`)} />
+            )}
+            {profileChanges && !isReopened && (
+                <ListSection>
+                    <SaveToProfileRow
+                        changes={profileChanges}
+                        title={t('calculators.saveToProfile')}
+                        subtitle={t('calculators.saveToProfileHint')}
+                    />
+                </ListSection>
             )}
             <PeriodFootnote month={month} valueGroups={valueGroups} note={footnote} />
         </CalculatorLayout>

@@ -10,12 +10,19 @@ export const DeleteLeaveAction = ({ leave, onDeleted }) => {
     const saveLeave = useSaveLeave();
     const showToast = useShowToast();
 
+    const restoreLeave = async () => {
+        const { isSuccess } = await saveLeave(leave);
+        if (isSuccess) {
+            showToast({ message: t('leave.editor.restored') });
+        }
+    };
+
     const handleDelete = async () => {
         const { isSuccess } = await deleteLeave(leave.id);
         if (isSuccess) {
             showToast({
                 message: t('leave.editor.deleted'),
-                action: { label: t('actions.undo'), onPress: () => saveLeave(leave) },
+                action: { label: t('actions.undo'), onPress: restoreLeave },
             });
             onDeleted();
         }

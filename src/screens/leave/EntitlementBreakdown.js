@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AmountGroup } from '../../components/AmountGroup';
 import { AmountLine } from '../../components/AmountLine';
-import { ListSection } from '../../components/ListSection';
 import { SENIORITY_YEAR_COUNT } from '../../domain/leave/entitlement';
 import { translate } from '../../locales/i18n';
 import { formatDate } from '../../utils/dateFormat';
@@ -23,41 +22,38 @@ const describeSeniority = ({ isSenior, seniorityDate, completedYears }) => {
         : translate('leave.entitlement.risesAfter', { count: SENIORITY_YEAR_COUNT - completedYears });
 };
 
+/** The lines of the entitlement, as one row of a ListSection. */
 export const EntitlementBreakdown = ({ entitlement }) => {
     const { t } = useTranslation();
     const { isFirstYear, completedYears, baseDayCount, disabilityDayCount, totalDayCount } = entitlement;
     const hasDisability = disabilityDayCount > 0;
 
     return (
-        <ListSection>
-            <AmountGroup>
-                <AmountLine
-                    emphasis={hasDisability ? 'normal' : 'strong'}
-                    label={
-                        isFirstYear
-                            ? describeEntitlementStart(entitlement)
-                            : t('leave.entitlement.completedYears', { count: completedYears })
-                    }
-                    detail={describeSeniority(entitlement)}
-                    value={formatDayCount(baseDayCount)}
-                />
-                {hasDisability && (
-                    <AmountLine
-                        label={t('leave.entitlement.disability')}
-                        detail={t('leave.entitlement.disabilityCaveat')}
-                        value={`+${formatDayCount(disabilityDayCount)}`}
-                    />
-                )}
-            </AmountGroup>
+        <AmountGroup>
+            <AmountLine
+                emphasis={hasDisability ? 'normal' : 'strong'}
+                label={
+                    isFirstYear
+                        ? describeEntitlementStart(entitlement)
+                        : t('leave.entitlement.completedYears', { count: completedYears })
+                }
+                detail={describeSeniority(entitlement)}
+                value={formatDayCount(baseDayCount)}
+            />
             {hasDisability && (
-                <AmountGroup>
-                    <AmountLine
-                        emphasis="strong"
-                        label={t('leave.entitlement.total')}
-                        value={formatDayCount(totalDayCount)}
-                    />
-                </AmountGroup>
+                <AmountLine
+                    label={t('leave.entitlement.disability')}
+                    detail={t('leave.entitlement.disabilityCaveat')}
+                    value={`+${formatDayCount(disabilityDayCount)}`}
+                />
             )}
-        </ListSection>
+            {hasDisability && (
+                <AmountLine
+                    emphasis="strong"
+                    label={t('leave.entitlement.total')}
+                    value={formatDayCount(totalDayCount)}
+                />
+            )}
+        </AmountGroup>
     );
 };

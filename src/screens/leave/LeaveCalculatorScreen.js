@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
+import { AmountGroup } from '../../components/AmountGroup';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { getNumberInputProps } from '../../components/form/numberKinds';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
@@ -7,20 +7,25 @@ import { SwitchRow } from '../../components/form/SwitchRow';
 import { TextField } from '../../components/form/TextField';
 import { ListSection } from '../../components/ListSection';
 import { SourcesFootnote } from '../../components/pay/SourcesFootnote';
-import { Section } from '../../components/Section';
 import { useSettings } from '../../context/SettingsContext';
 import { useEntitlementForm } from '../../hooks/leave/useEntitlementForm';
 import { translate } from '../../locales/i18n';
+import { formatDate } from '../../utils/dateFormat';
 import { CalculatorLayout } from '../calculators/CalculatorLayout';
+import { SaveToProfileRow } from '../calculators/SaveToProfileRow';
 import { EntitlementBreakdown, describeEntitlementStart } from './EntitlementBreakdown';
 import { LeavePlanner } from './LeavePlanner';
-import { SaveServiceStartRow } from './SaveServiceStartRow';
 import { TeacherNote } from './TeacherNote';
 
 const INPUT_MODE_OPTIONS = ['startDate', 'years'].map(value => ({
     value,
     label: translate(`leave.calculator.inputModes.${value}`),
 }));
+
+const describeProfileDate = profileDate =>
+    profileDate
+        ? translate('leave.calculator.replaceInProfileHint', { date: formatDate(profileDate) })
+        : translate('leave.calculator.saveToProfileHint');
 
 export const LeaveCalculatorScreen = () => {
     const { t } = useTranslation();
@@ -43,8 +48,8 @@ export const LeaveCalculatorScreen = () => {
             }
         >
             {settings.profession === 'teacher' && <TeacherNote />}
-            <Section>
-                <Card isPadded>
+            <ListSection title={t('leave.calculator.serviceLength')}>
+                <AmountGroup>
                     <SegmentedControl
                         {...form.getFieldProps('inputMode')}
                         label={t('leave.calculator.serviceLength')}
@@ -63,17 +68,21 @@ export const LeaveCalculatorScreen = () => {
                             unit={t('units.year')}
                         />
                     )}
-                </Card>
-                <ListSection>
-                    {canSaveServiceStart && <SaveServiceStartRow serviceStartDate={serviceStartDate} />}
-                    <SwitchRow
-                        {...form.getFieldProps('hasDisability')}
-                        label={t('leave.calculator.disability')}
-                        hint={t('leave.calculator.disabilityHint')}
+                </AmountGroup>
+                {canSaveServiceStart && (
+                    <SaveToProfileRow
+                        changes={{ serviceStartDate }}
+                        title={t('leave.calculator.saveToProfile')}
+                        subtitle={describeProfileDate(settings.serviceStartDate)}
                     />
-                </ListSection>
+                )}
+                <SwitchRow
+                    {...form.getFieldProps('hasDisability')}
+                    label={t('leave.calculator.disability')}
+                    hint={t('leave.calculator.disabilityHint')}
+                />
                 {entitlement && <EntitlementBreakdown entitlement={entitlement} />}
-            </Section>
+            </ListSection>
             <LeavePlanner />
             <SourcesFootnote
                 basis={t('leave.calculator.footnote')}
