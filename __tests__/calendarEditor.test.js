@@ -112,6 +112,15 @@ describe('stored entry', () => {
         expect(await readEntries(services)).toEqual([{ ...DUTY, end: '20:00' }]);
     });
 
+    test('is shown in its new month after its date changes', async () => {
+        await openStoredDuty();
+        await pickDateTime('Tarih', '2026-11-03');
+
+        await press('Kaydet');
+
+        expect(screen.getByLabelText('3 Kasım Salı, Nöbet 24: 24 saat')).toBeOnTheScreen();
+    });
+
     test('is deleted', async () => {
         const services = await openStoredDuty();
 
@@ -191,6 +200,16 @@ describe('duty swap', () => {
         await swapDuty('2026-10-17');
 
         expect(screen.getByText(/farklı bir gün seçin/)).toBeOnTheScreen();
+    });
+
+    test('warns when the new date is a leave day', async () => {
+        const leaves = [{ id: 'leave', startDate: '2026-11-02', endDate: '2026-11-06' }];
+        await openStoredDuty({ entries: [DUTY], tables: { leaves } });
+        await press(/^Nöbet değişimi/);
+
+        await pickDateTime('Yeni tarih', '2026-11-03');
+
+        expect(screen.getByText('Bu tarihte izinlisiniz')).toBeOnTheScreen();
     });
 
     test('is reverted by Undo', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { choose, press } from './support/app';
-import { openCalendar, pressDay } from './support/calendar';
+import { choose, press, toggleSwitch } from './support/app';
+import { failNextWrite, openCalendar, pressDay } from './support/calendar';
 import { buildShiftRow } from './support/shifts';
 import { readRows } from './support/testDatabase';
 
@@ -42,7 +42,7 @@ describe('work schedule question', () => {
     test('replaces the amount in a month of ten duties', async () => {
         await openCalendar({ entries: TEN_DUTIES });
 
-        expect(screen.getByText(/nasıl çalışıyorsunuz/)).toBeOnTheScreen();
+        expect(screen.getByText('Çalışma düzeniniz hangisi?')).toBeOnTheScreen();
         expect(listAmounts()).toEqual([]);
     });
 
@@ -61,6 +61,61 @@ describe('work schedule question', () => {
 
         expect(await readRows(database, 'settings')).toMatchObject([{ workSchedule: 'daytime' }]);
     });
+});
+
+describe('pay profile', () => {
+    const TWO_DUTIES = TEN_DUTIES.slice(0, 2);
+
+    test('adds the high-risk increase from its switch', async () => {
+        await openCalendar({ entries: TWO_DUTIES });
+
+        await toggleSwitch('Riskli birim');
+
+        expect(listAmounts().at(-1)).toBe('₺11.820,47');
+    });
+
+    test('turns the switch back off after a failed save', async () => {
+        failNextWrite(await openCalendar({ entries: TWO_DUTIES }));
+
+        await toggleSwitch('Riskli birim');
+
+        expect(screen.getByRole('switch', { name: 'Riskli birim' })).not.toBeChecked();
+    });
+
+    test('corrects an assumed work schedule', async () => {
+        await openCalendar({ entries: TWO_DUTIES });
+        await press(/^Gündüz mesaisi ve nöbet/);
+        await press(/^Çalışma düzeni: /);
+
+        await choose(/^Yalnızca nöbet veya vardiya/);
+
+        expect(listAmounts()).toEqual([]);
+    });
+
+    test('saves the title group to the Profile', async () => {
+        const { database } = await openCalendar({ entries: TWO_DUTIES });
+        await press(/^Gündüz mesaisi ve nöbet/);
+        await press(/^Unvan grubu: /);
+
+        await choose('Tabip');
+
+        expect(await readRows(database, 'settings')).toMatchObject([{ titleGroup: 'physician' }]);
+    });
+
+    test('is not offered outside the health groups', async () => {
+        await openCalendar({ entries: TWO_DUTIES, settings: { profession: 'teacher' } });
+
+        expect(screen.queryByText('Riskli birim')).toBeNull();
+    });
+});
+
+test('says that a duty on a leave day is part of the estimate', async () => {
+    await openCalendar({
+        entries: [buildShiftRow('duty24', '2026-10-05'), buildShiftRow('other', '2026-10-06')],
+        tables: { leaves: [{ id: 'leave', startDate: '2026-10-05', endDate: '2026-10-06' }] },
+    });
+
+    expect(screen.getByText(/^İzin günlerinize denk gelen 1 kayıt/)).toBeOnTheScreen();
 });
 
 test('lowers the required hours by a leave', async () => {

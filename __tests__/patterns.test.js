@@ -69,7 +69,7 @@ describe('applying a preset', () => {
     test('removes every entry with Undo in the toast', async () => {
         const { database } = await openEditor();
         await applyPreset('12/36');
-        expect(screen.getByText('15 vardiya takvime eklendi.')).toBeOnTheScreen();
+        expect(screen.getByText('15 vardiya takvime eklendi')).toBeOnTheScreen();
 
         await press('Geri al');
 
@@ -282,7 +282,7 @@ describe('a custom cycle', () => {
     test('uses the edited times of a day', async () => {
         const { database } = await buildCycle(['Gündüz']);
         await press(/^1\. gün/);
-        await pickDateTime('Bitiş saati', '17:30');
+        await pickDateTime('Bitiş', '17:30');
         await press('Tamam');
 
         await press('Uygula');
@@ -311,7 +311,7 @@ describe('a custom cycle', () => {
         await buildCycle(['Dinlenme', 'Gece', 'Gündüz']);
 
         await press(/^3\. gün/);
-        await pickDateTime('Başlangıç saati', '07:00');
+        await pickDateTime('Başlangıç', '07:00');
         await press('Tamam');
 
         expect(screen.getByText(/^2\. günün vardiyası .* çakışıyor/)).toBeOnTheScreen();
@@ -392,6 +392,18 @@ describe('the list of runs', () => {
         await undoRunFromList(/^12\/36/);
 
         expect(await listEntries(database)).toMatchObject([{ date: '2026-11-03', note: 'Acil servis' }]);
+    });
+
+    test('warns that a replaced entry would return on a leave day', async () => {
+        const leaves = [{ id: 'leave', startDate: OWN_ENTRY.date, endDate: OWN_ENTRY.date }];
+        await openEditor({ tables: { shift_entries: [OWN_ENTRY], leaves } });
+        await applyPreset('12/36');
+        await press('Değiştir');
+        await press(/Uygulanan düzenler/);
+
+        await press(/^12\/36/);
+
+        expect(screen.getByText('Geri gelecek 1 kayıt izin günlerinize denk geliyor.')).toBeOnTheScreen();
     });
 
     describe('with two overlapping runs', () => {

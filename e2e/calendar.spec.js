@@ -1,8 +1,7 @@
+const { pressDays } = require('./support/calendar');
 const { expect, test } = require('./support/fixtures');
 
 const getDay = (app, day) => app.getButton(new RegExp(`^${day} Ekim `));
-
-const pressDay = (app, day) => app.press(new RegExp(`^${day} Ekim `));
 
 const openCalendar = async (app, options) => {
     await app.open(options);
@@ -34,7 +33,7 @@ for (const { profession, base, net } of TWO_DUTY_AMOUNTS) {
         await openCalendar(app, { settings: { profession } });
 
         for (const day of [5, 12]) {
-            await pressDay(app, day);
+            await pressDays(app, 'Ekim', [day]);
             await app.choose('Nöbet 24');
             await app.press('Kaydet');
         }
@@ -50,9 +49,7 @@ test('enters ten duties in 12 taps, finishing included', async ({ app }) => {
     app.actionCount = 0;
 
     await app.press('Hızlı ekle');
-    for (const day of [1, 4, 7, 10, 13, 16, 19, 22, 25, 29]) {
-        await pressDay(app, day);
-    }
+    await pressDays(app, 'Ekim', [1, 4, 7, 10, 13, 16, 19, 22, 25, 29]);
     await app.press('Bitti');
 
     await expect(app.getText('240 saat')).toBeVisible();
@@ -84,7 +81,7 @@ test('adds no entry for a swipe during quick add', async ({ app }) => {
 
 test('asks before an edited entry is discarded', async ({ app }) => {
     await openCalendar(app);
-    await pressDay(app, 5);
+    await pressDays(app, 'Ekim', [5]);
     await app.typeText('Not', 'Acil servis');
 
     await app.press('Geri');
@@ -94,7 +91,7 @@ test('asks before an edited entry is discarded', async ({ app }) => {
 
 test('returns from the swap petition to the month of the new date', async ({ app }) => {
     await openCalendar(app, { sample: 'health' });
-    await pressDay(app, 17);
+    await pressDays(app, 'Ekim', [17]);
     await app.press(/^Nöbet 24/);
     await app.press(/^Nöbet değişimi/);
     await app.pickDateTime('Yeni tarih', '2026-11-05');

@@ -18,12 +18,12 @@ test('places 12/36 entries every 48 hours for 30 days, and Undo removes them all
     await app.choose('12/36');
     await app.press('Uygula');
 
-    await expect(app.getText('15 vardiya takvime eklendi.')).toBeVisible();
+    await expect(app.getText('15 vardiya takvime eklendi')).toBeVisible();
     expect(await listStartHours(app)).toEqual(Array.from({ length: 15 }, (_, index) => index * 48));
 
     await app.press('Geri al');
 
-    await expect(app.getText('Düzen geri alındı.')).toBeVisible();
+    await expect(app.getText('Düzen geri alındı')).toBeVisible();
     expect(await app.readRows('shift_entries')).toEqual([]);
 });
 
@@ -37,7 +37,7 @@ test('fills a year over existing entries in at most 6 taps', async ({ app }) => 
     await app.press('Uygula');
     await app.press('Değiştir');
 
-    await expect(app.getText('122 vardiya takvime eklendi.')).toBeVisible();
+    await expect(app.getText('122 vardiya takvime eklendi')).toBeVisible();
     expect(app.actionCount).toBeLessThanOrEqual(6);
 });
 
@@ -48,6 +48,6 @@ test('applies once on a double click', async ({ app }) => {
 
     await app.getButton('Uygula').dblclick();
 
-    await expect(app.getText('21 vardiya takvime eklendi.')).toBeVisible();
+    await expect(app.getText('21 vardiya takvime eklendi')).toBeVisible();
     expect(await app.readRows('pattern_runs')).toHaveLength(1);
 });

@@ -16,7 +16,7 @@ const BUSY_MONTH = {
         buildEntry('onCall', '2026-10-08'),
         buildEntry('onCall', '2026-10-10', { end: '23:10' }),
         buildEntry('other', '2026-10-14', {
-            note: 'Hizmet içi eğitim: temel yaşam desteği, konferans salonu',
+            note: 'Hizmet içi eğitim: temel yaşam desteği, konferans salonu. '.repeat(30),
         }),
         buildEntry('onCall', '2026-10-14'),
         buildEntry('duty16', '2026-10-14', { start: '22:00', end: '02:00' }),
@@ -48,10 +48,27 @@ test('health month', async ({ app, page }) => {
     await captureScreen(page, 'calendar-health-pay', { scrollTo: app.getText('Brüt') });
 });
 
+test('pay profile', async ({ app, page }) => {
+    await openCalendar(app, { sample: 'health' });
+    await captureScreen(page, 'calendar-pay-profile', { scrollTo: app.getText('Riskli birim') });
+
+    await app.press(/^Gündüz mesaisi ve nöbet/);
+    await captureScreen(page, 'calendar-pay-profile-sheet');
+});
+
+test('deleting a range', async ({ app, page }) => {
+    await openCalendar(app, { sample: 'police' });
+    await app.press('Kayıtları toplu sil');
+    await captureScreen(page, 'calendar-delete-range');
+
+    await app.pickDateTime('Son gün', '2026-09-01');
+    await captureScreen(page, 'calendar-delete-range-error');
+});
+
 test('police and teacher months', async ({ app, page }) => {
     await openCalendar(app, { sample: 'police' });
     await captureScreen(page, 'calendar-police');
-    await captureScreen(page, 'calendar-police-summary', { scrollTo: app.getText(/^Bu ay nöbet ücretine/) });
+    await captureScreen(page, 'calendar-police-summary', { scrollTo: app.getText(/^Emniyet personelinin/) });
 
     await openCalendar(app, { sample: 'teacher', today: '2027-01-10' });
     await captureScreen(page, 'calendar-teacher-outdated', { scrollTo: app.getText('Ücret dökümü') });
@@ -92,7 +109,7 @@ test('editor', async ({ app, page }) => {
     await app.press(/^28 Ekim/);
     await captureScreen(page, 'calendar-editor-new');
 
-    await app.pickDateTime('Tarih', '2026-10-29');
+    await app.pickDateTime('Tarih', '2026-10-20');
     await app.typeText('Not', '12345678901');
     await captureScreen(page, 'calendar-editor-warnings');
 });

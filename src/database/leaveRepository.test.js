@@ -1,7 +1,7 @@
 import { createMigratedDatabase, readRows } from '../../__tests__/support/testDatabase';
 import shiftTypes from '../data/shiftTypes.json';
 import { getLeaveRecords, listLeaves, saveCarryover, saveLeave } from './leaveRepository';
-import { saveShiftEntry } from './shiftRepository';
+import { saveShiftEntries } from './shiftRepository';
 
 const LEAVE = { id: 'winter', startDate: '2027-01-25', endDate: '2027-02-05' };
 const SHIFT = { id: 'duty', date: '2027-01-26', start: '08:00', end: '08:00', typeId: shiftTypes.duty24.id };
@@ -36,7 +36,7 @@ test('rejects a leave that overlaps another', async () => {
 });
 
 test('keeps the shifts when a later command of the save fails', async () => {
-    await saveShiftEntry(database, SHIFT);
+    await saveShiftEntries(database, [SHIFT]);
     const invalidCarryover = { year: 2027, dayCount: -1 };
 
     await expect(

@@ -12,12 +12,18 @@ import { listShiftEntries } from './shiftRepository';
 
 const ENTRY_COLUMNS = 'id, date, start, "end", typeId, note, patternRunId';
 
-/** Lists the runs newest first, with the number of entries that undoing each would remove and restore. */
+/**
+ * Lists the runs newest first, with the number of entries that undoing each would remove (entryCount), restore
+ * (replacedCount) and restore on a leave day (replacedOnLeaveCount).
+ */
 export const listPatternRuns = async database => {
     const { rows } = await database.execute(
         `SELECT id, sequenceNumber, patternKey, startDate, endDate,
             (SELECT COUNT(*) FROM shift_entries WHERE patternRunId = run.id) AS entryCount,
-            (SELECT COUNT(*) FROM replaced_shift_entries WHERE replacedByRunId = run.id) AS replacedCount
+            (SELECT COUNT(*) FROM replaced_shift_entries WHERE replacedByRunId = run.id) AS replacedCount,
+            (SELECT COUNT(*) FROM replaced_shift_entries AS entry
+                JOIN leaves ON entry.date BETWEEN leaves.startDate AND leaves.endDate
+                WHERE replacedByRunId = run.id) AS replacedOnLeaveCount
         FROM pattern_runs AS run ORDER BY sequenceNumber DESC`,
     );
     return rows;

@@ -5,9 +5,9 @@ import seededTypes from '../data/shiftTypes.json';
 import { buildPresetCycle } from '../domain/patterns/cycles';
 import { CONFLICT_MODES } from '../domain/patterns/patternPlan';
 import { addDays, toTimeString } from '../utils/dates';
-import { buildInsertCommand } from './commands';
+import { buildInsertCommand, buildUpdateCommand } from './commands';
 import { applyPattern, getLastCustomCycle, listPatternRuns, undoPatternRun } from './patternRepository';
-import { listShiftEntries, saveShiftEntry } from './shiftRepository';
+import { listShiftEntries, saveShiftEntries } from './shiftRepository';
 
 const { REPLACE, KEEP } = CONFLICT_MODES;
 
@@ -36,7 +36,7 @@ const FIVE_DAY_PATTERN = buildPattern('2026-11-01', '2026-11-05');
 const createServices = async (entries = []) => {
     const database = await createMigratedDatabase();
     for (const entry of entries) {
-        await saveShiftEntry(database, entry);
+        await saveShiftEntries(database, [entry]);
     }
     return { database, createId: randomUUID, clock: { now: () => new Date('2026-10-14T06:00:00Z') } };
 };
@@ -139,11 +139,24 @@ describe('undoPatternRun', () => {
         const services = await createServices();
         const { runId } = await applyPattern(services, FIVE_DAY_PATTERN, KEEP);
         const [firstEntry] = await listEntries(services.database);
-        await saveShiftEntry(services.database, { ...firstEntry, start: '09:00', patternRunId: null });
+        await saveShiftEntries(services.database, [{ ...firstEntry, start: '09:00', patternRunId: null }]);
 
         await undoPatternRun(services.database, runId);
 
         expect(await listEntryStarts(services.database)).toEqual(['2026-11-01 09:00']);
+    });
+
+    test('restores a replaced entry whose type was archived since', async () => {
+        const entry = buildEntry('2026-11-02');
+        const services = await createServices([entry]);
+        const { runId } = await applyPattern(services, FIVE_DAY_PATTERN, REPLACE);
+        await services.database.executeBatch([
+            buildUpdateCommand('shift_types', entry.typeId, { isArchived: true }),
+        ]);
+
+        await undoPatternRun(services.database, runId);
+
+        expect(await listEntries(services.database)).toEqual([entry]);
     });
 
     test('rejects a run that a newer run overlaps', async () => {

@@ -19,17 +19,15 @@ export const findNextShiftEntry = async (database, date, time) => {
     return rows[0] ?? null;
 };
 
-/** Inserts the entry, or updates the one with its id. */
-export const saveShiftEntry = async (
-    database,
-    { id, date, start, end, typeId, note = null, patternRunId = null },
-) => {
-    assertNoNationalId([note]);
-    await database.executeBatch([
-        buildUpsertCommand('shift_entries', { id, date, start, end, typeId, note, patternRunId }),
-    ]);
+const buildSaveCommand = ({ id, date, start, end, typeId, note = null, patternRunId = null }) =>
+    buildUpsertCommand('shift_entries', { id, date, start, end, typeId, note, patternRunId });
+
+/** Inserts each entry, or updates the one with its id, in one transaction. */
+export const saveShiftEntries = async (database, entries) => {
+    assertNoNationalId(entries.map(entry => entry.note));
+    await database.executeBatch(entries.map(buildSaveCommand));
 };
 
-export const deleteShiftEntry = async (database, id) => {
-    await database.executeBatch([buildDeleteCommand('shift_entries', id)]);
+export const deleteShiftEntries = async (database, entries) => {
+    await database.executeBatch(entries.map(({ id }) => buildDeleteCommand('shift_entries', id)));
 };

@@ -1,13 +1,14 @@
 import { buildShiftRow } from '../../__tests__/support/shifts';
 import { createMigratedDatabase } from '../../__tests__/support/testDatabase';
-import { findNextShiftEntry, listShiftEntries, saveShiftEntry } from './shiftRepository';
+import { findNextShiftEntry, listShiftEntries, saveShiftEntries } from './shiftRepository';
 import { listShiftTypes, saveShiftType } from './shiftTypeRepository';
 
 const createDatabaseWithDuties = async dates => {
     const database = await createMigratedDatabase();
-    for (const date of dates) {
-        await saveShiftEntry(database, buildShiftRow('duty24', date));
-    }
+    await saveShiftEntries(
+        database,
+        dates.map(date => buildShiftRow('duty24', date)),
+    );
     return database;
 };
 
@@ -37,7 +38,7 @@ test('finds no next entry after the last one', async () => {
 test('rejects a national ID in a note', async () => {
     const entry = buildShiftRow('duty24', '2026-10-14', { note: 'TC 12345678901' });
 
-    await expect(saveShiftEntry(await createMigratedDatabase(), entry)).rejects.toThrow('national ID');
+    await expect(saveShiftEntries(await createMigratedDatabase(), [entry])).rejects.toThrow('national ID');
 });
 
 test('rejects a national ID in a type name', async () => {

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
+import { timeSchema } from '../valueSchemas';
 import { MAX_CYCLE_DAY_COUNT, hasShift } from './cycles';
-
-const timeSchema = v.pipe(v.string(), v.isoTime());
 
 const shiftSchema = v.strictObject({
     typeId: v.pipe(v.string(), v.nonEmpty()),
@@ -9,7 +8,7 @@ const shiftSchema = v.strictObject({
     end: timeSchema,
 });
 
-/** The parsed value of pattern_runs.cycleJson. A typeId may name a type that was deleted after the run. */
+/** The parsed value of pattern_runs.cycleJson. A typeId is not a foreign key, so it may name a type that is not stored. */
 export const cycleSchema = v.pipe(
     v.array(v.nullable(shiftSchema)),
     v.maxLength(MAX_CYCLE_DAY_COUNT),

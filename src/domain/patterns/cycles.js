@@ -77,7 +77,7 @@ export const assignShiftTypes = (cycle, typeIds) => {
 };
 
 /**
- * Replaces each archived or deleted type in `cycle` with the first active type that has the same countsAs, or
+ * Replaces each archived or missing type in `cycle` with the first active type that has the same countsAs, or
  * else with the first active type. `types` must include an active type.
  */
 export const replaceUnavailableTypes = (cycle, types) => {

@@ -2,6 +2,7 @@ import { addDays, getFirstDate, getLastDate } from '../../utils/dates';
 import { getCoefficientSet } from '../coefficients';
 import { calculateDutyPay } from '../pay/dutyPay';
 import { calculatePayableHours, filterByMonth } from './payableHours';
+import { findLeaveOnDate } from './requiredHours';
 import { sumShiftMinutes } from './shiftTime';
 import { SHIFT_CATEGORIES } from './shiftTypes';
 
@@ -30,6 +31,9 @@ const sumMinutesByCountsAs = entries =>
         ]),
     );
 
+const countWorkEntriesOnLeave = (entries, leaves) =>
+    entries.filter(entry => entry.type.countsAs !== 'none' && findLeaveOnDate(leaves, entry.date)).length;
+
 const getMissingPayReason = (coefficientSet, payable) => {
     if (coefficientSet === null) {
         return 'noCoefficients';
@@ -49,6 +53,7 @@ export const summarizeMonth = ({ month, entries, types, leaves, payProfile }) =>
 
     return {
         entryCount: monthEntries.length,
+        onLeaveEntryCount: countWorkEntriesOnLeave(monthEntries, leaves),
         totalMinutes: sumShiftMinutes(monthEntries),
         typeTotals: listTypeTotals(monthEntries, types),
         minutesByCountsAs: sumMinutesByCountsAs(monthEntries),

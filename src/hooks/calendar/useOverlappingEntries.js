@@ -1,19 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
-import { QUERY_SCOPES } from '../../config/queryClient';
-import { useServices } from '../../context/ServicesContext';
-import { listShiftEntries } from '../../database/shiftRepository';
 import { findOverlappingEntries } from '../../domain/shifts/shiftTime';
 import { addDays } from '../../utils/dates';
+import { useRangeEntries } from './useRangeQueries';
 
-/** Returns the stored entries that overlap `entry`, which may be null. */
+/** Returns the stored entries that overlap `entry`, which may be undefined. */
 export const useOverlappingEntries = entry => {
-    const { database } = useServices();
-    const date = entry?.date;
     // An entry lasts at most 24 hours, so only the adjacent dates can overlap it.
-    const { data: nearbyEntries } = useQuery({
-        queryKey: [QUERY_SCOPES.CALENDAR, 'nearbyEntries', date],
-        queryFn: () => listShiftEntries(database, addDays(date, -1), addDays(date, 1)),
-        enabled: Boolean(date),
-    });
+    const nearbyRange = entry && { startDate: addDays(entry.date, -1), endDate: addDays(entry.date, 1) };
+    const { data: nearbyEntries } = useRangeEntries(nearbyRange);
     return nearbyEntries ? findOverlappingEntries(entry, nearbyEntries) : [];
 };

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { getTypeDefaults } from '../../domain/shifts/shiftTypes';
-import { useDeleteShiftEntry, useSaveShiftEntry } from './useShiftMutations';
+import { useDeleteShiftEntries, useSaveShiftEntries } from './useShiftMutations';
 
 /**
  * Quick add is active while `type` is set. toggleDate adds an entry of that type, or removes the one that it
@@ -10,8 +10,8 @@ import { useDeleteShiftEntry, useSaveShiftEntry } from './useShiftMutations';
  */
 export const useQuickAdd = () => {
     const { createId } = useServices();
-    const saveEntry = useSaveShiftEntry();
-    const deleteEntry = useDeleteShiftEntry();
+    const saveEntries = useSaveShiftEntries();
+    const deleteEntries = useDeleteShiftEntries();
     const [type, setType] = useState(null);
     const [addedEntries, setAddedEntries] = useState([]);
     // Updated before each write, so a tap that arrives before the previous write ends already sees its effect.
@@ -27,7 +27,7 @@ export const useQuickAdd = () => {
 
     const addEntry = async entry => {
         trackEntry(entry);
-        const { isSuccess } = await saveEntry(entry);
+        const { isSuccess } = await saveEntries([entry]);
         if (!isSuccess) {
             untrackEntry(entry);
         }
@@ -35,7 +35,7 @@ export const useQuickAdd = () => {
 
     const removeEntry = async entry => {
         untrackEntry(entry);
-        const { isSuccess } = await deleteEntry(entry.id);
+        const { isSuccess } = await deleteEntries([entry]);
         if (!isSuccess) {
             trackEntry(entry);
         }

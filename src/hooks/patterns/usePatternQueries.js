@@ -1,10 +1,8 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { QUERY_SCOPES } from '../../config/queryClient';
 import { useServices } from '../../context/ServicesContext';
-import { listLeaves } from '../../database/leaveRepository';
 import { countPatternRuns, getLastCustomCycle, listPatternRuns } from '../../database/patternRepository';
 import { listShiftEntries } from '../../database/shiftRepository';
-import { findRangeError } from '../../domain/patterns/patternPlan';
 
 export const usePatternRuns = () => {
     const { database } = useServices();
@@ -29,18 +27,6 @@ export const useLastCustomCycle = () => {
     return useQuery({
         queryKey: [QUERY_SCOPES.CALENDAR, 'lastCustomCycle'],
         queryFn: () => getLastCustomCycle(database),
-        gcTime: 0,
-    });
-};
-
-/** A query of the leaves that have a day in a range. It does not run for an invalid range. */
-export const useRangeLeaves = ({ startDate, endDate }) => {
-    const { database } = useServices();
-    return useQuery({
-        queryKey: [QUERY_SCOPES.LEAVES, 'patternRange', startDate, endDate],
-        queryFn: () => listLeaves(database, startDate, endDate),
-        enabled: findRangeError({ startDate, endDate }) === null,
-        placeholderData: keepPreviousData,
         gcTime: 0,
     });
 };

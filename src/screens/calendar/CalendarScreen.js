@@ -62,7 +62,12 @@ export const CalendarScreen = ({ navigation, route: { params } }) => {
                             {!quickAdd.isActive && <EntryActions onStartQuickAdd={startQuickAdd} />}
                         </Section>
                         <MonthSummary month={shiftMonth.month} summary={shiftMonth.summary} />
-                        {!quickAdd.isActive && <CalendarLinks />}
+                        {!quickAdd.isActive && (
+                            <CalendarLinks
+                                month={shiftMonth.month}
+                                hasEntries={shiftMonth.entries.length > 0}
+                            />
+                        )}
                         <DaySheet
                             {...daySheet}
                             shiftMonth={shiftMonth}

@@ -8,17 +8,16 @@ import { TextField } from '../../../components/form/TextField';
 import { ListSection } from '../../../components/ListSection';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { Section } from '../../../components/Section';
-import { ROUTES } from '../../../config/routes';
 import { useShowToast } from '../../../context/ToastContext';
 import { createSwapRules, moveEntry } from '../../../domain/shifts/dutySwap';
-import { useSaveShiftEntry } from '../../../hooks/calendar/useShiftMutations';
+import { useSaveShiftEntries } from '../../../hooks/calendar/useShiftMutations';
 import { useOpenPetition } from '../../../hooks/petitions/useOpenPetition';
 import { useForm } from '../../../hooks/useForm';
 import { formatDayAndMonth, formatDayWithWeekday } from '../../../utils/dateFormat';
-import { getMonth } from '../../../utils/dates';
 import { ShiftEntryRow } from '../ShiftEntryRow';
 import { formatDayDetail, formatTimeRange } from '../shiftText';
-import { OverlapAlert } from './OverlapAlert';
+import { showCalendarMonth } from '../showCalendarMonth';
+import { ConflictAlerts } from './ConflictAlerts';
 
 const INITIAL_INPUTS = { newDate: null, colleagueName: '' };
 
@@ -27,23 +26,23 @@ export const DutySwapScreen = ({ navigation, route }) => {
     const { entry } = route.params;
     const { t } = useTranslation();
     const showToast = useShowToast();
-    const saveEntry = useSaveShiftEntry();
+    const saveEntries = useSaveShiftEntries();
     const openPetition = useOpenPetition();
     const discardGuard = useRef(null);
     const form = useForm({ rules: createSwapRules(entry), initialInputs: INITIAL_INPUTS });
     const pickedDate = form.inputs.newDate;
 
     const swapDuty = async ({ newDate, colleagueName }) => {
-        const { isSuccess } = await saveEntry(moveEntry(entry, newDate));
+        const { isSuccess } = await saveEntries([moveEntry(entry, newDate)]);
         if (!isSuccess) {
             return;
         }
         showToast({
             message: t('calendar.swap.moved', { date: formatDayAndMonth(newDate) }),
-            action: { label: t('actions.undo'), onPress: () => saveEntry(entry) },
+            action: { label: t('actions.undo'), onPress: () => saveEntries([entry]) },
         });
         discardGuard.current?.allowLeaving();
-        navigation.popTo(ROUTES.TABS, { screen: ROUTES.CALENDAR, params: { month: getMonth(newDate) } });
+        showCalendarMonth(navigation, newDate);
         openPetition('dutySwap', {
             dutyDate: entry.date,
             dutyTimeRange: formatTimeRange(entry),
@@ -67,6 +66,7 @@ export const DutySwapScreen = ({ navigation, route }) => {
                         defaultDate={entry.date}
                         {...form.getFieldProps('newDate')}
                     />
+                    {pickedDate && <ConflictAlerts entry={moveEntry(entry, pickedDate)} />}
                     <TextField
                         label={t('calendar.swap.colleagueName')}
                         autoCapitalize="words"
@@ -75,7 +75,6 @@ export const DutySwapScreen = ({ navigation, route }) => {
                     />
                 </Card>
             </Section>
-            {pickedDate && <OverlapAlert entry={moveEntry(entry, pickedDate)} />}
             <DiscardGuard ref={discardGuard} isDirty={form.isDirty} />
         </ScreenLayout>
     );

@@ -14,11 +14,12 @@ import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ROUTES } from '../../../config/routes';
 import { useShowToast } from '../../../context/ToastContext';
 import { useShiftEntryForm } from '../../../hooks/calendar/useShiftEntryForm';
-import { useDeleteShiftEntry, useSaveShiftEntry } from '../../../hooks/calendar/useShiftMutations';
+import { useDeleteEntriesWithUndo, useSaveShiftEntries } from '../../../hooks/calendar/useShiftMutations';
 import { useShiftTypes } from '../../../hooks/calendar/useShiftTypes';
 import { useHeaderTitle } from '../../../hooks/useHeaderTitle';
 import { formatDayDetail } from '../shiftText';
-import { OverlapAlert } from './OverlapAlert';
+import { showCalendarMonth } from '../showCalendarMonth';
+import { ConflictAlerts } from './ConflictAlerts';
 import { ShiftTypeField } from './ShiftTypeField';
 import { TimeRangeFields } from './TimeRangeFields';
 
@@ -26,8 +27,8 @@ const ShiftForm = ({ entry, date, types }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const showToast = useShowToast();
-    const saveEntry = useSaveShiftEntry();
-    const deleteEntry = useDeleteShiftEntry();
+    const saveEntries = useSaveShiftEntries();
+    const deleteEntries = useDeleteEntriesWithUndo();
     const discardGuard = useRef(null);
     const form = useShiftEntryForm({ entry, date, types });
 
@@ -35,7 +36,7 @@ const ShiftForm = ({ entry, date, types }) => {
     const saveAndLeave = leaveScreen =>
         form.submit(async values => {
             if (!entry || form.isDirty) {
-                const { isSuccess } = await saveEntry(values);
+                const { isSuccess } = await saveEntries([values]);
                 if (!isSuccess) {
                     return;
                 }
@@ -46,10 +47,7 @@ const ShiftForm = ({ entry, date, types }) => {
         });
 
     const deleteAndLeave = async () => {
-        const { isSuccess } = await deleteEntry(entry.id);
-        if (isSuccess) {
-            const action = { label: t('actions.undo'), onPress: () => saveEntry(entry) };
-            showToast({ message: t('calendar.editor.deleted'), action });
+        if (await deleteEntries([entry])) {
             discardGuard.current?.allowLeaving();
             navigation.goBack();
         }
@@ -60,9 +58,9 @@ const ShiftForm = ({ entry, date, types }) => {
         navigation.replace(ROUTES.DUTY_SWAP, { entry: form.isDirty ? { ...values, type } : entry });
     };
 
-    const footer = (
-        <Button label={t('actions.save')} onPress={() => saveAndLeave(() => navigation.goBack())} />
-    );
+    const showSavedEntry = values => showCalendarMonth(navigation, values.date);
+
+    const footer = <Button label={t('actions.save')} onPress={() => saveAndLeave(showSavedEntry)} />;
 
     return (
         <ScreenLayout footer={footer}>
@@ -81,7 +79,7 @@ const ShiftForm = ({ entry, date, types }) => {
                 typeId={form.inputs.typeId}
                 onSelect={form.selectType}
             />
-            <OverlapAlert entry={form.inputs} />
+            <ConflictAlerts entry={form.inputs} />
             <Card isPadded>
                 <DateTimeField
                     label={t('calendar.editor.date')}

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { DateTimeField } from '../../../components/form/DateTimeField';
 import { SelectField } from '../../../components/form/SelectField';
 import { Icon } from '../../../components/Icon';
 import { getTypeDefaults } from '../../../domain/shifts/shiftTypes';
-import { formatShiftDuration } from '../shiftText';
+import { TimeRangeFields } from '../editor/TimeRangeFields';
 import { buildTypeOptions } from './cycleLabels';
 
 const REST_DAY_VALUE = 'rest';
@@ -67,21 +66,10 @@ export const CycleDaySheet = ({ isVisible, cycle, dayIndex, types, onChange, onC
                 onChange={setType}
             />
             {day && (
-                <>
-                    <DateTimeField
-                        mode="time"
-                        label={t('patterns.startTime')}
-                        value={day.start}
-                        onChange={start => setDay({ ...day, start })}
-                    />
-                    <DateTimeField
-                        mode="time"
-                        label={t('patterns.custom.endTime')}
-                        value={day.end}
-                        hint={formatShiftDuration(day)}
-                        onChange={end => setDay({ ...day, end })}
-                    />
-                </>
+                <TimeRangeFields
+                    startProps={{ value: day.start, onChange: start => setDay({ ...day, start }) }}
+                    endProps={{ value: day.end, onChange: end => setDay({ ...day, end }) }}
+                />
             )}
         </BottomSheet>
     );

@@ -3,12 +3,11 @@ import { useRef } from 'react';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { QueryContent } from '../../../components/QueryContent';
 import { ScreenLayout } from '../../../components/ScreenLayout';
-import { ROUTES } from '../../../config/routes';
 import { CUSTOM_PATTERN_KEY } from '../../../domain/patterns/cycles';
 import { planPatternDays } from '../../../domain/patterns/patternPlan';
+import { useRangeLeaves } from '../../../hooks/calendar/useRangeQueries';
 import { usePatternForm } from '../../../hooks/patterns/usePatternForm';
-import { useRangeLeaves } from '../../../hooks/patterns/usePatternQueries';
-import { getMonth } from '../../../utils/dates';
+import { showCalendarMonth } from '../showCalendarMonth';
 import { ApplyPatternBar } from './ApplyPatternBar';
 import { CustomCycleSection } from './CustomCycleSection';
 import { PatternChoice } from './PatternChoice';
@@ -27,10 +26,7 @@ export const PatternForm = ({ types, lastCustomCycle }) => {
 
     const showCalendar = () => {
         discardGuard.current.allowLeaving();
-        navigation.popTo(ROUTES.TABS, {
-            screen: ROUTES.CALENDAR,
-            params: { month: getMonth(pattern.startDate) },
-        });
+        showCalendarMonth(navigation, pattern.startDate);
     };
 
     const footer = <ApplyPatternBar form={form} plannedDays={plannedDays} onApplied={showCalendar} />;

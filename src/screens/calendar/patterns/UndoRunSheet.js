@@ -33,7 +33,9 @@ export const UndoRunSheet = ({ isVisible, run, blockingRun, onUndo, onClose }) =
     }
 
     const sentences = [
-        t('patterns.runs.removeMessage', { count: run.entryCount }),
+        t(run.entryCount > 0 ? 'patterns.runs.removeMessage' : 'patterns.runs.noEntryMessage', {
+            count: run.entryCount,
+        }),
         run.replacedCount > 0 && t('patterns.runs.restoreMessage', { count: run.replacedCount }),
         t('patterns.runs.keepEditedMessage'),
     ];
@@ -45,6 +47,13 @@ export const UndoRunSheet = ({ isVisible, run, blockingRun, onUndo, onClose }) =
             confirmLabel={t('patterns.runs.undo')}
             onConfirm={onUndo}
             onCancel={onClose}
-        />
+        >
+            {run.replacedOnLeaveCount > 0 && (
+                <InlineAlert
+                    icon="beach"
+                    message={t('patterns.runs.onLeaveMessage', { count: run.replacedOnLeaveCount })}
+                />
+            )}
+        </ConfirmSheet>
     );
 };

@@ -2,9 +2,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InlineAlert } from '../../../components/InlineAlert';
 import { hasReligiousHolidayDates } from '../../../domain/holidays';
+import { isHealthTitleGroup } from '../../../domain/profile';
 import { getYear } from '../../../utils/dates';
 import { HoursSection } from './HoursSection';
 import { PayEstimate } from './PayEstimate';
+import { PayProfileSection } from './PayProfileSection';
 import { RotatingHoursSection } from './RotatingHoursSection';
 import { WorkScheduleQuestion } from './WorkScheduleQuestion';
 
@@ -12,7 +14,7 @@ import { WorkScheduleQuestion } from './WorkScheduleQuestion';
 export const MonthSummary = memo(({ month, summary }) => {
     const { t } = useTranslation();
     const year = getYear(month);
-    const { entryCount, payable, missingPayReason } = summary;
+    const { entryCount, onLeaveEntryCount, titleGroup, hasPayableHours, payable, missingPayReason } = summary;
 
     const holidayNotice = !hasReligiousHolidayDates(year) && (
         <InlineAlert tone="neutral" message={t('calendar.summary.noReligiousHolidays', { year })} />
@@ -29,6 +31,15 @@ export const MonthSummary = memo(({ month, summary }) => {
                 <InlineAlert tone="neutral" message={t('calendar.summary.noCoefficients')} />
             )}
             {holidayNotice}
+            {hasPayableHours && onLeaveEntryCount > 0 && (
+                <InlineAlert
+                    icon="beach"
+                    message={t('calendar.summary.onLeave', { count: onLeaveEntryCount })}
+                />
+            )}
+            {payable && isHealthTitleGroup(titleGroup) && (
+                <PayProfileSection workSchedule={payable.workSchedule} />
+            )}
             {payable?.workSchedule === 'rotating' && <RotatingHoursSection payable={payable} />}
             {payable && <PayEstimate month={month} summary={summary} />}
         </>

@@ -9,11 +9,10 @@ import { isReferenceValue, listDutyValueGroups } from '../../../domain/pay/dutyP
 import { formatMinutes } from '../../../utils/numberFormat';
 
 // Says why the payable hours differ from the entered ones.
-const buildExplanation = (t, { payable, hasPayableHours, minutesByCountsAs, titleGroup }) => {
+const buildExplanation = (t, { payable, minutesByCountsAs, titleGroup }) => {
     const { workSchedule, overlapMinutes, shortOnCallMinutes } = payable;
     return [
-        isReferenceValue(titleGroup) &&
-            t(hasPayableHours ? 'calculators.notes.police' : 'calendar.summary.policeFixedPay'),
+        isReferenceValue(titleGroup) && t('calculators.notes.police'),
         workSchedule === 'daytime' && minutesByCountsAs.shift > 0 && t('calendar.summary.unpaidShifts'),
         overlapMinutes > 0 && t('calendar.summary.overlap', { duration: formatMinutes(overlapMinutes) }),
         shortOnCallMinutes > 0 &&
@@ -32,12 +31,10 @@ export const PayEstimate = ({ month, summary }) => {
     const explanation = buildExplanation(t, summary);
 
     if (!hasPayableHours) {
-        return (
-            <InlineAlert
-                tone="neutral"
-                message={`${t('calendar.summary.noPayableHours')} ${explanation}`.trim()}
-            />
-        );
+        const message = isReferenceValue(titleGroup)
+            ? t('calendar.summary.policeFixedPay')
+            : `${t('calendar.summary.noPayableHours')} ${explanation}`.trim();
+        return <InlineAlert tone="neutral" message={message} />;
     }
 
     const valueGroups = listDutyValueGroups({ titleGroup, ...payable.hours });

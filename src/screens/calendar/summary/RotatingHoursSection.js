@@ -1,22 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AmountGroup } from '../../../components/AmountGroup';
 import { AmountLine } from '../../../components/AmountLine';
 import { ListSection } from '../../../components/ListSection';
-import { ROUTES } from '../../../config/routes';
 import { formatMinutes } from '../../../utils/numberFormat';
 
 /** Shows how much of a rotating schedule's work exceeds the required hours. */
 export const RotatingHoursSection = ({ payable }) => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
     return (
         <ListSection
             title={t('calendar.summary.rotating.title')}
-            action={{
-                label: t('profileFields.workSchedule'),
-                onPress: () => navigation.navigate(ROUTES.PROFILE),
-            }}
             note={t(
                 payable.dutyMinutes > 0
                     ? 'calendar.summary.rotating.note'

@@ -3,23 +3,14 @@ import { WORK_SCHEDULE_OPTIONS } from '../../../components/form/profileOptions';
 import { IconBadge } from '../../../components/IconBadge';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
-import { useShowToast } from '../../../context/ToastContext';
-import { useUpdateSettings } from '../../../hooks/useUpdateSettings';
+import { usePayProfileFields } from '../../../hooks/calendar/usePayProfileFields';
 
 const SCHEDULE_ICONS = { daytime: 'white-balance-sunny', rotating: 'autorenew' };
 
 /** Asks for the Profile's work schedule in place of the amount, and saves the answer. */
 export const WorkScheduleQuestion = () => {
     const { t } = useTranslation();
-    const updateSettings = useUpdateSettings();
-    const showToast = useShowToast();
-
-    const saveAnswer = async workSchedule => {
-        const { isSuccess } = await updateSettings({ workSchedule });
-        if (isSuccess) {
-            showToast({ message: t('calendar.summary.question.saved') });
-        }
-    };
+    const { onChange: saveAnswer } = usePayProfileFields().getFieldProps('workSchedule');
 
     return (
         <ListSection title={t('calendar.summary.question.title')} note={t('calendar.summary.question.note')}>
