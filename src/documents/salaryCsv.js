@@ -10,10 +10,16 @@ const COLUMNS = ['year', 'month', 'net', 'isRaiseMonth', 'kind', 'label', 'amoun
 const LINE_BREAK = '\r\n';
 
 const AMOUNT_PATTERN = /^-?\d+,\d{2}$/;
-// Text that a spreadsheet would run as a formula, or convert to a number or a date.
-const NON_TEXT_PATTERN = /[=+\-@\t\r]|[\d\s.,:/%-]+$/;
+const MONTH_NAMES = Object.values(translate('dates.months', { returnObjects: true }));
+
+// What a spreadsheet would run as a formula, and what it would convert to a number or a date, such as 'Ekim 2026'.
+const FORMULA_SOURCE = '[=+\\-@\\t\\r]';
+const NUMBER_OR_DATE_SOURCE = `(?=.*\\d)(?:[\\d\\s.,:/%₺e-]|${MONTH_NAMES.join('|')})+$`;
 // escapeFormulae tests the strings of every column, so its pattern exempts amounts, which must stay numbers.
-const ESCAPED_CELL_PATTERN = new RegExp(`^(?!${AMOUNT_PATTERN.source})(?:${NON_TEXT_PATTERN.source})`);
+const ESCAPED_CELL_PATTERN = new RegExp(
+    `^(?!${AMOUNT_PATTERN.source})(?:${FORMULA_SOURCE}|${NUMBER_OR_DATE_SOURCE})`,
+    'i',
+);
 
 const escapeAmountLikeLabel = label => (AMOUNT_PATTERN.test(label) ? `'${label}` : label);
 

@@ -32,6 +32,9 @@ test.each([
     ['-1500,00+A1', `"'-1500,00+A1"`],
     ['007', `"'007"`],
     ['1/12', `"'1/12"`],
+    ['Ağustos 2026', `"'Ağustos 2026"`],
+    ['₺500', `"'₺500"`],
+    ['Ağustos', 'Ağustos'],
     ['2. taksit', '2. taksit'],
     ['"Ek" ödeme', '"""Ek"" ödeme"'],
 ])('keeps the label %s as text', (label, expectedCell) => {
