@@ -167,6 +167,14 @@ describe('output', () => {
         expect(fileSystem.files.size).toBe(0);
     });
 
+    test('asks for the empty fields but not for those derived from them', async () => {
+        await openAnnualLeave({ isPremium: true });
+
+        await press('PDF');
+
+        expect(screen.getAllByText('Bu alanı doldurun.')).toHaveLength(3);
+    });
+
     test('shares the PDF under a meaningful name after the purchase', async () => {
         const { shareService } = await openAnnualLeave();
         await fillAnnualLeave();

@@ -84,3 +84,10 @@ test('petition drafts', async ({ app, page }) => {
     await app.press(/^Öğrenim değişikliği,/);
     await captureScreen(page, 'petitions-form-draft');
 });
+
+test('petition drafts load failure', async ({ app, page }) => {
+    await openPetitions(app, { isPremium: true });
+    await app.runInPreview(({ services }) => services.database.execute('DROP TABLE petition_drafts'));
+    await app.press(/^Taslaklar/);
+    await captureScreen(page, 'petitions-drafts-error');
+});

@@ -21,14 +21,14 @@ export const groupItemsByKind = items => {
 };
 
 /**
- * Splits a change in the net by item kind. The `amountKurus` of each of `kindChanges` is its effect on the net, and
- * remainderKurus is the part that no item explains, so together they add up to netChangeKurus.
+ * Splits a change in the net by item kind. Each of `kindChanges` has the kind's signed baseKurus and, as amountKurus,
+ * its effect on the net. remainderKurus is the part that no item explains, so the effects add up to netChangeKurus.
  */
 export const splitChangeByKind = ({ netChangeKurus, baseItems, items }) => {
     const kindChanges = groupItemsByKind([...baseItems, ...items]).map(({ kind }) => {
-        const baseKurus = sumItemsOfKind(baseItems, kind);
-        const currentKurus = sumItemsOfKind(items, kind);
-        return { kind, baseKurus, amountKurus: getSignedKurus(kind, currentKurus - baseKurus) };
+        const baseKurus = getSignedKurus(kind, sumItemsOfKind(baseItems, kind));
+        const currentKurus = getSignedKurus(kind, sumItemsOfKind(items, kind));
+        return { kind, baseKurus, amountKurus: currentKurus - baseKurus };
     });
     return { kindChanges, remainderKurus: netChangeKurus - sumBy(kindChanges, change => change.amountKurus) };
 };

@@ -27,7 +27,7 @@ test('splits a net change into the effect of each kind and a remainder', () => {
         kindChanges: [
             { kind: 'extraLesson', amountKurus: -1_000_00 },
             { kind: 'duty', amountKurus: 2_500_00 },
-            { kind: 'deduction', amountKurus: -200_00 },
+            { kind: 'deduction', baseKurus: -300_00, amountKurus: -200_00 },
         ],
         remainderKurus: 2_700_00,
     });

@@ -63,7 +63,9 @@ export const usePetitionForm = (template, givenInputs) => {
         getFieldProps: field => {
             const error = errors[field.key];
             const isMissing = isMissingValueError(error);
-            const isErrorVisible = error && (areMissingErrorsVisible || !isMissing);
+            // A derived field fills itself once its source is filled, so only the source shows the error.
+            const isAwaitingSource = Boolean(field.derive) && shownInputs[field.key] === null;
+            const isErrorVisible = error && !isAwaitingSource && (areMissingErrorsVisible || !isMissing);
             return {
                 field,
                 input: shownInputs[field.key],

@@ -9,13 +9,18 @@ import { OutdatedBanner } from '../../../components/pay/OutdatedBanner';
 import { QueryContent } from '../../../components/QueryContent';
 import { Section } from '../../../components/Section';
 import { ROUTES } from '../../../config/routes';
+import { isTemplateLocked } from '../../../domain/freeLimits';
 import { listDutyValueGroups } from '../../../domain/pay/dutyPay';
+import { getTemplate } from '../../../domain/petitions/templates';
 import { getDutyEstimate } from '../../../domain/salary/dutyEstimate';
 import { useShiftMonth } from '../../../hooks/calendar/useShiftMonth';
 import { useOpenPetition } from '../../../hooks/petitions/useOpenPetition';
+import { useIsPremium } from '../../../hooks/usePremiumGate';
 import { formatMonth } from '../../../utils/dateFormat';
 import { formatMoney, formatMoneyChange } from '../../../utils/numberFormat';
 import { getChangeColor } from '../../../utils/salaryFormat';
+
+const CORRECTION_TEMPLATE = getTemplate('paymentCorrection');
 
 const getDifferenceKey = differenceKurus => {
     if (differenceKurus === 0) {
@@ -28,6 +33,7 @@ const PayslipCheck = ({ dutyMonth, receivedKurus, summary }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const openPetition = useOpenPetition();
+    const isPetitionLocked = isTemplateLocked(CORRECTION_TEMPLATE, useIsPremium());
     const { estimateKurus, missingReason } = getDutyEstimate(summary);
     const month = formatMonth(dutyMonth);
     const title = t('salary.payslip.title');
@@ -50,7 +56,7 @@ const PayslipCheck = ({ dutyMonth, receivedKurus, summary }) => {
     const differenceKurus = receivedKurus - estimateKurus;
     // The petition gets no amount, because an estimate is no basis for a formal claim.
     const requestCorrection = () =>
-        openPetition('paymentCorrection', {
+        openPetition(CORRECTION_TEMPLATE.id, {
             paymentType: t('salary.payslip.paymentType'),
             paymentPeriod: month,
         });
@@ -78,6 +84,8 @@ const PayslipCheck = ({ dutyMonth, receivedKurus, summary }) => {
                     icon="file-document-edit-outline"
                     color="accent"
                     title={t('salary.payslip.petition')}
+                    trailingIcon={isPetitionLocked ? 'lock-outline' : 'chevron-right'}
+                    accessibilityHint={isPetitionLocked ? t('states.locked') : undefined}
                     onPress={requestCorrection}
                 />
             </ListSection>

@@ -35,7 +35,7 @@ const AmountInput = memo(({ id, kind, number, error, scrollRequest, onKindChange
                 <TextBox
                     isNumeric
                     label={t('salary.editor.itemAmount', { number })}
-                    placeholder="0"
+                    placeholder={t('salary.editor.amountPlaceholder')}
                     hasError={Boolean(error)}
                     style={styles.amount}
                     {...getNumberInputProps('money')}
