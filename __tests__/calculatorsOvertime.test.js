@@ -86,6 +86,17 @@ test('keeps the stored rate when the field is erased digit by digit', async () =
     expect(await readEntries()).toMatchObject([{ hourlyRateKurus: 10005 }]);
 });
 
+test('keeps the stored rate when the field is erased after a change of month', async () => {
+    const { readEntries } = await openOvertime();
+    fireEvent(screen.getByLabelText('Saat ücreti'), 'focus');
+    await press('Önceki ay');
+
+    await typeText('Saat ücreti', '5');
+    await typeText('Saat ücreti', '');
+
+    expect(await readEntries()).toMatchObject([{ hourlyRateKurus: 10005 }, { hourlyRateKurus: 5000 }]);
+});
+
 test('shows no amount for a zero rate', async () => {
     await openOvertime();
 

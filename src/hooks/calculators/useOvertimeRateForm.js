@@ -12,32 +12,27 @@ const buildInputs = rateKurus => ({ hourlyRate: rateKurus ? formatMoneyInput(rat
 export const useOvertimeRateForm = ({ month, entries, hourlyRateKurus }) => {
     const updateRate = useUpdateOvertimeRate();
     const form = useForm({ rules: OVERTIME_RULES, initialInputs: buildInputs(hourlyRateKurus) });
-    const [formMonth, setFormMonth] = useState(month);
     const hasEntries = entries.length > 0;
-    const [hadEntries, setHadEntries] = useState(hasEntries);
+    const [previous, setPrevious] = useState({ month, hasEntries });
+    const [rateBeforeEditKurus, setRateBeforeEditKurus] = useState(hourlyRateKurus);
     const writeTimers = useRef({});
-    const rateBeforeEditing = useRef(null);
 
-    if (formMonth !== month) {
-        setFormMonth(month);
-        form.resetInputs(hourlyRateKurus ? buildInputs(hourlyRateKurus) : form.inputs);
-    }
-
-    // An entry restored to an emptied month brings its own rate, which may differ from the one typed meanwhile.
-    if (hadEntries !== hasEntries) {
-        setHadEntries(hasEntries);
-        if (hasEntries) {
+    // The field takes the stored rate when the month changes, and when an empty month gets an entry, as by Undo.
+    if (previous.month !== month || previous.hasEntries !== hasEntries) {
+        setPrevious({ month, hasEntries });
+        if (hourlyRateKurus && (previous.month !== month || hasEntries)) {
             form.resetInputs(buildInputs(hourlyRateKurus));
+            setRateBeforeEditKurus(hourlyRateKurus);
         }
     }
 
     const changeRate = text => {
         form.updateInputs({ hourlyRate: text });
         // Erasing "100" passes through "10" and "1", so invalid text restores the rate from before the edit.
-        const rateKurus = OVERTIME_RULES.hourlyRate(text).value ?? rateBeforeEditing.current?.[month];
+        const rateKurus = OVERTIME_RULES.hourlyRate(text).value ?? rateBeforeEditKurus;
         // The timer outlives the screen, so a rate typed just before leaving is still written.
         clearTimeout(writeTimers.current[month]);
-        if (rateKurus && hasEntries) {
+        if (hasEntries) {
             writeTimers.current[month] = setTimeout(() => updateRate(month, rateKurus), WRITE_DELAY_MS);
         }
     };
@@ -45,9 +40,7 @@ export const useOvertimeRateForm = ({ month, entries, hourlyRateKurus }) => {
     const rateProps = {
         ...form.getFieldProps('hourlyRate'),
         onChange: changeRate,
-        onFocus: () => {
-            rateBeforeEditing.current = { [month]: hourlyRateKurus };
-        },
+        onFocus: () => setRateBeforeEditKurus(hourlyRateKurus),
     };
     return { form, rateProps };
 };
