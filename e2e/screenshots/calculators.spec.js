@@ -57,6 +57,15 @@ test('duty calculator', async ({ app, page }) => {
     await captureScreen(page, 'duty-before-2026', { scrollTo: app.getText('Toplam 80 saat') });
 });
 
+test('duty calculator for a teacher', async ({ app, page }) => {
+    await openTool(app, 'Nöbet ve icap', { settings: { profession: 'teacher' } });
+    await app.typeText('Nöbet', '12');
+    await captureScreen(page, 'duty-teacher');
+
+    await app.choose('%20');
+    await captureScreen(page, 'duty-profile-offer', { scrollTo: app.getButton(/^Seçimlerimi/) });
+});
+
 test('travel calculator', async ({ app, page }) => {
     await openTool(app, 'Harcırah', { today: '2027-01-10' });
     await app.typeText('Tam gün', '14');
@@ -115,6 +124,29 @@ test('overtime', async ({ app, page }) => {
     await captureScreen(page, 'overtime-snapshot');
 });
 
+test('overtime at its limits', async ({ app, page }) => {
+    const entry = {
+        id: 'entry',
+        date: '2026-10-05',
+        durationMinutes: 1439,
+        note: 'Yıl sonu sayımı ve denetim hazırlığı. '.repeat(50),
+        hourlyRateKurus: 100_000_000_00,
+    };
+    await openTool(app, 'Fazla mesai', { tables: { overtime_entries: [entry] } });
+    await captureScreen(page, 'overtime-largest', { scrollTo: app.getButton(/^5 Ekim/) });
+
+    await app.runInPreview(({ services }) => services.database.execute('DROP TABLE overtime_entries'));
+    await app.press('Sonraki ay');
+    await captureScreen(page, 'overtime-error');
+});
+
+test('unreadable saved calculations', async ({ app, page }) => {
+    await app.open();
+    await app.runInPreview(({ services }) => services.database.execute('DROP TABLE saved_calculations'));
+    await app.press(/Kayıtlı hesaplamalar/);
+    await captureScreen(page, 'saved-error');
+});
+
 test('saved calculations', async ({ app, page }) => {
     await app.open();
     await app.press(/Kayıtlı hesaplamalar/);
@@ -151,6 +183,7 @@ test('coefficients and sources', async ({ app, page }) => {
     await openTool(app, 'Ek ders ve DYK', { today: '2027-01-10' });
     await app.press(/Kaynaklar$/);
     await captureScreen(page, 'sources-coefficients');
+    await captureScreen(page, 'sources-raises', { scrollTo: app.getText('%6,09') });
 
     for (const [topic, name] of [
         ['Ücret', 'hourly-pay'],

@@ -57,6 +57,15 @@ test('leave planner with an exceeded balance', async ({ app, page }) => {
     await captureScreen(page, 'leave-planner-exceeded', { scrollTo: app.getText('Bakiye aşıldı') });
 });
 
+test('unreadable leaves', async ({ app, page }) => {
+    await app.open({ today: TODAY, settings: PROFILE });
+    await app.runInPreview(({ restart, services }) =>
+        restart(() => services.database.execute('DROP TABLE leave_carryovers')),
+    );
+    await app.press(/^Yıllık izin/);
+    await captureScreen(page, 'leave-planner-error', { scrollTo: app.getButton('Yeniden dene') });
+});
+
 test('leave editor', async ({ app, page }) => {
     await openCalculator(app, { tables: LEAVE_TABLES });
     await app.press('İzin planla');
