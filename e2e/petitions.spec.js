@@ -33,7 +33,7 @@ test('continues to the PDF with the typed values after a purchase', async ({ app
     await buyPremium(app);
 
     await expect(page.frameLocator('iframe.pdf-page').locator('body')).toContainText(
-        '5 günü 02.11.2026 tarihinden',
+        '5 gününü 02.11.2026 tarihinden',
     );
 });
 
