@@ -25,8 +25,8 @@ test('deletes the entries of the shown month by default', async () => {
 
 test('deletes the entries of a chosen range, both ends included', async () => {
     const services = await openDeleteSheet();
-    await pickDateTime('İlk gün', '2026-10-15');
-    await pickDateTime('Son gün', '2026-11-01');
+    await pickDateTime('Başlangıç tarihi', '2026-10-15');
+    await pickDateTime('Bitiş tarihi', '2026-11-01');
 
     await press('3 kaydı sil');
 
@@ -45,7 +45,7 @@ test('restores the entries with their notes on Undo', async () => {
 test('deletes nothing while the range ends before it starts', async () => {
     await openDeleteSheet();
 
-    await pickDateTime('Son gün', '2026-09-30');
+    await pickDateTime('Bitiş tarihi', '2026-09-30');
 
     expect(screen.getByRole('button', { name: 'Silinecek kayıt yok' })).toBeDisabled();
 });

@@ -61,7 +61,7 @@ test('deleting a range', async ({ app, page }) => {
     await app.press('Kayıtları toplu sil');
     await captureScreen(page, 'calendar-delete-range');
 
-    await app.pickDateTime('Son gün', '2026-09-01');
+    await app.pickDateTime('Bitiş tarihi', '2026-09-01');
     await captureScreen(page, 'calendar-delete-range-error');
 });
 
