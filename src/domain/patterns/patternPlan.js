@@ -1,7 +1,7 @@
 import { addDays, addMonthsToDate, countDaysBetween, listDates } from '../../utils/dates';
 import { findLeaveOnDate } from '../shifts/requiredHours';
 
-export const MAX_RANGE_DAY_COUNT = 366;
+const MAX_RANGE_DAY_COUNT = 366;
 
 /** What a run does with the entries that are already in its range. */
 export const CONFLICT_MODES = { REPLACE: 'replace', KEEP: 'keep' };
