@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { launchApp, openApp, press } from './support/app';
+import { fireEvent, screen } from '@testing-library/react-native';
+import Modal from 'react-native-modal';
+import { launchApp, openApp, press, waitForIdle } from './support/app';
 import { openFixtureDatabase, readAllTables, readFixture, readRows } from './support/testDatabase';
 import { createTestServices } from './support/testServices';
 
@@ -56,6 +57,18 @@ describe('export', () => {
         await exportInSettings();
 
         expect(shareService.sharedItems[0].text).not.toMatch(/premium/i);
+    });
+
+    test('shares the file when a second tap reaches the backdrop of the closing sheet', async () => {
+        const { shareService } = await openApp();
+        await press('Ayarlar');
+        await press(/Yedek al/);
+
+        fireEvent.press(screen.getByRole('button', { name: 'Yedeği paylaş' }));
+        fireEvent(screen.UNSAFE_getByType(Modal), 'backdropPress');
+        await waitForIdle();
+
+        expect(shareService.sharedItems).toHaveLength(1);
     });
 
     test('shows the date of the last backup', async () => {

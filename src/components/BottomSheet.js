@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Platform, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -28,6 +28,7 @@ export const BottomSheet = ({ isVisible, title, subtitle, footer, isFlush, onClo
     const insets = useSafeAreaInsets();
     const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
     const { hasSlot, releaseSlot } = useSheetSlot(isVisible);
+    const [hasOpened, setHasOpened] = useState(false);
 
     // KeyboardAvoidingView does not learn of a keyboard that was open before it mounted.
     useEffect(() => {
@@ -39,6 +40,15 @@ export const BottomSheet = ({ isVisible, title, subtitle, footer, isFlush, onClo
     if (!hasSlot) {
         return null;
     }
+
+    // While the sheet slides, it and its backdrop ignore touches. The second tap of a double tap could otherwise
+    // press a button of the opening sheet, or repeat or cancel the action of the closing one.
+    const isInteractive = isVisible && hasOpened;
+
+    const handleClosing = () => {
+        setHasOpened(false);
+        Keyboard.dismiss();
+    };
 
     const handleClosed = () => {
         releaseSlot();
@@ -60,9 +70,10 @@ export const BottomSheet = ({ isVisible, title, subtitle, footer, isFlush, onClo
             useNativeDriverForBackdrop
             statusBarTranslucent
             navigationBarTranslucent
-            onBackdropPress={onClose}
-            onBackButtonPress={onClose}
-            onModalWillHide={Keyboard.dismiss}
+            onBackdropPress={() => isInteractive && onClose()}
+            onBackButtonPress={() => isVisible && onClose()}
+            onModalShow={() => setHasOpened(true)}
+            onModalWillHide={handleClosing}
             onModalHide={() => setTimeout(handleClosed, DISMISS_DELAY_MS)}
         >
             <KeyboardAvoidingView
@@ -71,9 +82,8 @@ export const BottomSheet = ({ isVisible, title, subtitle, footer, isFlush, onClo
                 pointerEvents="box-none"
                 style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
             >
-                {/* A closing sheet ignores touches, so a second tap cannot repeat its action. */}
                 <View
-                    pointerEvents={isVisible ? 'auto' : 'none'}
+                    pointerEvents={isInteractive ? 'auto' : 'none'}
                     style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
                 >
                     <View style={styles.handle} />

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { memo, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DeferredConfirmSheet } from './DeferredConfirmSheet';
 
 /**
  * Asks before the screen is left while `isDirty`. After a save or a delete, call allowLeaving() on its ref and
@@ -29,22 +29,16 @@ export const DiscardGuard = memo(({ ref, isDirty }) => {
         }
     });
 
-    const keepEditing = () => {
-        setBlockedAction(null);
-        setIsAsking(false);
-    };
-
     return (
-        <ConfirmSheet
+        <DeferredConfirmSheet
             isVisible={isAsking}
             isDestructive
             title={t('discard.title')}
             message={t('discard.message')}
             confirmLabel={t('discard.confirm')}
             cancelLabel={t('discard.cancel')}
-            onConfirm={() => setIsAsking(false)}
-            onCancel={keepEditing}
-            onClosed={() => blockedAction && navigation.dispatch(blockedAction)}
+            onClose={() => setIsAsking(false)}
+            onConfirmed={() => navigation.dispatch(blockedAction)}
         />
     );
 });

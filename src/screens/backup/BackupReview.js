@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DeferredConfirmSheet } from '../../components/DeferredConfirmSheet';
 import { IconBadge } from '../../components/IconBadge';
 import { InlineAlert } from '../../components/InlineAlert';
 import { ListRow } from '../../components/ListRow';
@@ -34,24 +34,35 @@ export const BackupReview = ({ backup, onPickAnother }) => {
     const showToast = useShowToast();
     const importBackup = useImportBackup();
     const [isAsking, setIsAsking] = useState(false);
+    const [isImporting, setIsImporting] = useState(false);
     const { profession, fullName } = backup.settings;
 
-    const restore = async () => {
+    const restoreBackup = async () => {
+        setIsImporting(true);
         const { isSuccess } = await importBackup(backup);
-        setIsAsking(false);
+        setIsImporting(false);
         if (isSuccess) {
             showToast({ message: t('backup.imported') });
         }
-        // During onboarding the navigator moves to Home by itself.
+        // A reset remounts the tabs, whose state may refer to replaced records. Onboarding moves to Home by itself.
         if (isSuccess && hasOwnData) {
-            navigation.popTo(ROUTES.TABS);
+            navigation.reset({ index: 0, routes: [{ name: ROUTES.TABS }] });
         }
     };
 
     const footer = (
         <>
-            <Button label={t('backup.restore')} onPress={hasOwnData ? () => setIsAsking(true) : restore} />
-            <Button variant="plain" label={t('backup.pickAnother')} onPress={onPickAnother} />
+            <Button
+                label={t('backup.restore')}
+                isLoading={isImporting}
+                onPress={hasOwnData ? () => setIsAsking(true) : restoreBackup}
+            />
+            <Button
+                variant="plain"
+                label={t('backup.pickAnother')}
+                isDisabled={isImporting}
+                onPress={onPickAnother}
+            />
         </>
     );
 
@@ -77,14 +88,14 @@ export const BackupReview = ({ backup, onPickAnother }) => {
                     />
                 ))}
             </ListSection>
-            <ConfirmSheet
+            <DeferredConfirmSheet
                 isVisible={isAsking}
                 isDestructive
                 title={t('backup.replaceTitle')}
                 message={t('backup.replaceMessage')}
                 confirmLabel={t('backup.replaceConfirm')}
-                onConfirm={restore}
-                onCancel={() => setIsAsking(false)}
+                onClose={() => setIsAsking(false)}
+                onConfirmed={restoreBackup}
             />
         </ScreenLayout>
     );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DeferredConfirmSheet } from '../../components/DeferredConfirmSheet';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
 import { ROUTES } from '../../config/routes';
@@ -18,15 +18,9 @@ export const BackupSection = () => {
     const showToast = useShowToast();
     const exportBackup = useExportBackup();
     const [isAsking, setIsAsking] = useState(false);
-    const isConfirmed = useRef(false);
 
-    const closeSheet = hasConfirmed => {
-        isConfirmed.current = hasConfirmed;
-        setIsAsking(false);
-    };
-
-    const exportIfConfirmed = async () => {
-        if (isConfirmed.current && (await exportBackup())) {
+    const shareBackup = async () => {
+        if (await exportBackup()) {
             showToast({ message: t('backup.exported') });
         }
     };
@@ -53,14 +47,13 @@ export const BackupSection = () => {
                     onPress={() => navigation.navigate(ROUTES.BACKUP_IMPORT)}
                 />
             </ListSection>
-            <ConfirmSheet
+            <DeferredConfirmSheet
                 isVisible={isAsking}
                 title={t('backup.exportTitle')}
                 message={t('backup.exportMessage')}
                 confirmLabel={t('backup.exportConfirm')}
-                onConfirm={() => closeSheet(true)}
-                onCancel={() => closeSheet(false)}
-                onClosed={exportIfConfirmed}
+                onClose={() => setIsAsking(false)}
+                onConfirmed={shareBackup}
             />
         </>
     );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DeferredConfirmSheet } from '../../components/DeferredConfirmSheet';
 import { InlineAlert } from '../../components/InlineAlert';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
@@ -11,15 +11,13 @@ import { useDeleteAllData } from '../../hooks/settings/useDeleteAllData';
 export const DeleteDataSection = () => {
     const { t } = useTranslation();
     const deleteAllData = useDeleteAllData();
-    const [step, setStep] = useState('idle');
-    const isDeleting = step === 'deleting';
+    const [isAsking, setIsAsking] = useState(false);
+    const [isDeleting, setIsDeleting] = useState(false);
 
-    // Deleting unmounts this screen, so it starts only after the sheet has closed.
-    const handleSheetClosed = async () => {
-        if (isDeleting) {
-            await deleteAllData();
-            setStep('idle');
-        }
+    const handleConfirmed = async () => {
+        setIsDeleting(true);
+        await deleteAllData();
+        setIsDeleting(false);
     };
 
     return (
@@ -32,24 +30,23 @@ export const DeleteDataSection = () => {
                     disabled={isDeleting}
                     trailing={isDeleting && <ActivityIndicator size={18} aria-hidden />}
                     trailingIcon={null}
-                    onPress={() => setStep('confirming')}
+                    onPress={() => setIsAsking(true)}
                 />
             </ListSection>
-            <ConfirmSheet
-                isVisible={step === 'confirming'}
+            <DeferredConfirmSheet
+                isVisible={isAsking}
                 isDestructive
                 title={t('settings.deleteAll.title')}
                 message={t('settings.deleteAll.message')}
                 confirmLabel={t('settings.deleteAll.confirm')}
-                onConfirm={() => setStep('deleting')}
-                onCancel={() => setStep(current => (current === 'confirming' ? 'idle' : current))}
-                onClosed={handleSheetClosed}
+                onClose={() => setIsAsking(false)}
+                onConfirmed={handleConfirmed}
             >
                 <InlineAlert
                     tone="neutral"
                     message={t('settings.deleteAll.subscriptionNote', { store: STORE_NAME })}
                 />
-            </ConfirmSheet>
+            </DeferredConfirmSheet>
         </>
     );
 };
