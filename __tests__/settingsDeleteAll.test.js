@@ -123,6 +123,18 @@ describe('the subscription', () => {
         expect(await flagStorage.getItem('premiumExpiresAt')).toBe(expiresAt);
     });
 
+    test('stays active when no write succeeds after the deletion', async () => {
+        const { database } = await openAppWithData({ isPremium: true });
+        const { executeBatch } = database;
+        jest.spyOn(database, 'executeBatch')
+            .mockImplementationOnce(executeBatch)
+            .mockRejectedValue(new Error('database or disk is full'));
+
+        await deleteAllData();
+
+        expect(await readRows(database, 'settings')).toMatchObject([{ fullName: null, premiumActive: 1 }]);
+    });
+
     test('is checked again', async () => {
         const { billing, database } = await openAppWithData();
         billing.recordPurchase('premium_monthly');

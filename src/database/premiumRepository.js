@@ -1,5 +1,5 @@
 import { PREMIUM_EXPIRY_FLAG } from '../domain/billing';
-import { getSettings, updateSettings } from './settingsRepository';
+import { buildSettingsUpdateCommand, getSettings } from './settingsRepository';
 
 /** Returns the stored status in the shape that BillingService uses. */
 export const getPremiumStatus = async database => {
@@ -7,16 +7,23 @@ export const getPremiumStatus = async database => {
     return { active: premiumActive, productId: premiumProductId, expiresAt: premiumExpiresAt };
 };
 
-/** The only writer of the status: it updates Settings, the source of truth, and then the cached expiry. */
-export const savePremiumStatus = async ({ database, flagStorage }, { active, productId, expiresAt }) => {
-    await updateSettings(database, {
+export const buildPremiumStatusCommand = ({ active, productId, expiresAt }) =>
+    buildSettingsUpdateCommand({
         premiumActive: active,
         premiumProductId: productId,
         premiumExpiresAt: expiresAt,
     });
+
+/** Never rejects: a failed cache write must not fail a purchase, and the next status check repeats it. */
+export const cachePremiumExpiry = (flagStorage, { active, expiresAt }) => {
     const cacheWrite = active
         ? flagStorage.setItem(PREMIUM_EXPIRY_FLAG, expiresAt)
         : flagStorage.removeItem(PREMIUM_EXPIRY_FLAG);
-    // A failed cache write must not fail a purchase; the next status check repeats it.
-    await cacheWrite.catch(() => {});
+    return cacheWrite.catch(() => {});
+};
+
+/** Updates Settings, the source of truth, and then the cached expiry. */
+export const savePremiumStatus = async ({ database, flagStorage }, status) => {
+    await database.executeBatch([buildPremiumStatusCommand(status)]);
+    await cachePremiumExpiry(flagStorage, status);
 };

@@ -29,13 +29,17 @@ export const listTableNames = async database => {
     return rows.map(row => row.name);
 };
 
-/** Drops and recreates every table in one transaction, then rewrites the file so no deleted text stays in it. */
-export const recreateDatabase = async database => {
+/**
+ * Drops and recreates every table and runs `extraCommands`, all in one transaction. It then rewrites the file, so no
+ * deleted text stays in it.
+ */
+export const recreateDatabase = async (database, extraCommands = []) => {
     const tableNames = await listTableNames(database);
     await database.executeBatch([
         ...tableNames.reverse().map(name => ({ sql: `DROP TABLE ${name}` })),
         ...MIGRATIONS.flat(),
         buildVersionCommand(MIGRATIONS.length),
+        ...extraCommands,
     ]);
     await database.execute('VACUUM');
 };

@@ -4,23 +4,23 @@ import { QUERY_SCOPES } from '../../config/queryClient';
 import { usePremium } from '../../context/PremiumContext';
 import { useServices } from '../../context/ServicesContext';
 import { useShowToast } from '../../context/ToastContext';
-import { getPremiumStatus, savePremiumStatus } from '../../database/premiumRepository';
+import {
+    buildPremiumStatusCommand,
+    cachePremiumExpiry,
+    getPremiumStatus,
+} from '../../database/premiumRepository';
 import { recreateDatabase } from '../../database/schema';
 
 // These queries stay mounted above the navigator; removing them would show the launch screen again.
 const ROOT_SCOPES = [QUERY_SCOPES.STARTUP, QUERY_SCOPES.SETTINGS, QUERY_SCOPES.ONBOARDING];
 
-// The subscription status is written back, because offline the store cannot supply it again.
-const deleteStoredData = async services => {
-    const { database, flagStorage, fileSystem } = services;
+// The subscription status is kept, because offline the store cannot supply it again.
+const deleteStoredData = async ({ database, flagStorage, fileSystem }) => {
     const premiumStatus = await getPremiumStatus(database);
-    try {
-        await fileSystem.clearExportFiles();
-        await flagStorage.clear();
-        await recreateDatabase(database);
-    } finally {
-        await savePremiumStatus(services, premiumStatus);
-    }
+    await fileSystem.clearExportFiles();
+    await flagStorage.clear();
+    await cachePremiumExpiry(flagStorage, premiumStatus);
+    await recreateDatabase(database, [buildPremiumStatusCommand(premiumStatus)]);
 };
 
 /** Returns a function that deletes every record, flag and exported file, which returns the app to onboarding. */
