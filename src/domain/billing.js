@@ -1,5 +1,7 @@
 export const MONTHLY_PRODUCT_ID = 'premium_monthly';
 export const YEARLY_PRODUCT_ID = 'premium_yearly';
+export const PRODUCT_PERIODS = { [YEARLY_PRODUCT_ID]: 'year', [MONTHLY_PRODUCT_ID]: 'month' };
+export const PRODUCT_IDS = Object.keys(PRODUCT_PERIODS);
 
 // The flagStorage key of the cached expiry, an ISO string. It is absent while the stored status is inactive.
 export const PREMIUM_EXPIRY_FLAG = 'premiumExpiresAt';
@@ -17,8 +19,6 @@ export class BillingError extends Error {
         this.type = type;
     }
 }
-
-export const getProductPeriod = productId => (productId === YEARLY_PRODUCT_ID ? 'year' : 'month');
 
 /** Returns the milliseconds from the Date `now` until the stored subscription expires, or 0 without one. */
 export const getRemainingPremiumMs = ({ premiumActive, premiumExpiresAt }, now) =>

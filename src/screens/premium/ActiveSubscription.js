@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { InlineAlert } from '../../components/InlineAlert';
 import { STORE_NAME } from '../../config/store';
 import { useSettings } from '../../context/SettingsContext';
-import { getProductPeriod } from '../../domain/billing';
+import { PRODUCT_PERIODS } from '../../domain/billing';
 import { useManageSubscription } from '../../hooks/premium/useManageSubscription';
 import { PaywallLayout } from './PaywallLayout';
 import { PaywallLinks } from './PaywallLinks';
@@ -22,7 +22,7 @@ export const ActiveSubscription = () => {
             <InlineAlert
                 tone="success"
                 icon="check-circle-outline"
-                title={t(`premium.plans.${getProductPeriod(premiumProductId)}.subscription`)}
+                title={t(`premium.plans.${PRODUCT_PERIODS[premiumProductId]}.subscription`)}
                 message={t('premium.active.renewal', { store: STORE_NAME })}
             />
             <PaywallLinks />

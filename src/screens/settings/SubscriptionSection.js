@@ -6,7 +6,7 @@ import { Tag } from '../../components/Tag';
 import { usePremium } from '../../context/PremiumContext';
 import { useSettings } from '../../context/SettingsContext';
 import { useShowToast } from '../../context/ToastContext';
-import { getProductPeriod } from '../../domain/billing';
+import { PRODUCT_PERIODS } from '../../domain/billing';
 import { useManageSubscription } from '../../hooks/premium/useManageSubscription';
 import { useStoreRequest } from '../../hooks/premium/useStoreRequest';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
@@ -30,7 +30,7 @@ export const SubscriptionSection = () => {
 
     // The expiry is not shown, because on Android it is an estimate and not the renewal date.
     const statusText = isPremium
-        ? t(`premium.plans.${getProductPeriod(premiumProductId)}.subscription`)
+        ? t(`premium.plans.${PRODUCT_PERIODS[premiumProductId]}.subscription`)
         : t(isPurchasePending ? 'settings.premium.pending' : 'settings.premium.free');
 
     return (

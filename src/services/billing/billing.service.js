@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
-import { BillingError } from '../../domain/billing';
+import { BillingError, PRODUCT_IDS } from '../../domain/billing';
 import { createAppStore } from './appStore';
-import { PRODUCT_IDS, chooseOffer, listPlans } from './offers';
+import { chooseOffer, listPlans } from './offers';
 import { createPlayStore } from './playStore';
 import { PLAY_CODES, queryWithRetry, toBillingError } from './storeErrors';
 import { PENDING_STATUS } from './subscriptionStatus';

@@ -1,7 +1,4 @@
-import { MONTHLY_PRODUCT_ID, YEARLY_PRODUCT_ID } from '../../domain/billing';
-
-export const PRODUCT_PERIODS = { [YEARLY_PRODUCT_ID]: 'year', [MONTHLY_PRODUCT_ID]: 'month' };
-export const PRODUCT_IDS = Object.keys(PRODUCT_PERIODS);
+import { PRODUCT_IDS, PRODUCT_PERIODS } from '../../domain/billing';
 
 const DAYS_PER_UNIT = { D: 1, W: 7, M: 30, Y: 365 };
 

@@ -1,6 +1,5 @@
-import { PREMIUM_EXPIRY_FLAG } from '../../domain/billing';
+import { PREMIUM_EXPIRY_FLAG, PRODUCT_IDS, PRODUCT_PERIODS } from '../../domain/billing';
 import { estimatePlayExpiry } from './expiry';
-import { PRODUCT_IDS, PRODUCT_PERIODS } from './offers';
 import { queryWithRetry, toBillingError } from './storeErrors';
 import { buildStatus } from './subscriptionStatus';
 

@@ -1,5 +1,4 @@
-import { INACTIVE_STATUS } from '../../domain/billing';
-import { PRODUCT_IDS } from './offers';
+import { INACTIVE_STATUS, PRODUCT_IDS } from '../../domain/billing';
 
 export const PENDING_STATUS = { ...INACTIVE_STATUS, pending: true };
 
