@@ -1,8 +1,14 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { PAYWALL_TRANSITION_MS } from '../../config/paywall';
 import { usePremium } from '../../context/PremiumContext';
 import { useShowToast } from '../../context/ToastContext';
+
+// The action may present a modal or the share sheet, which iOS can drop during a screen transition. The Paywall
+// unmounts at goBack and gets no transitionEnd event, so the action waits for the duration plus a margin.
+const ACTION_DELAY_MS = Platform.select({ ios: PAYWALL_TRANSITION_MS + 100, default: 0 });
 
 /**
  * Closes the Paywall and runs the attempted action once premium is active, whichever way it became so. While a
@@ -23,7 +29,7 @@ export const useContinueAfterUnlock = () => {
             const action = attemptedAction.current;
             navigation.goBack();
             showToast({ message: t('premium.activated') });
-            action?.();
+            setTimeout(() => action?.(), ACTION_DELAY_MS);
         }
     }, [isAwaitingUnlock, isPremium, isFocused, navigation, attemptedAction, showToast, t]);
 

@@ -1,3 +1,4 @@
+import { PAYWALL_TRANSITION_MS } from '../../config/paywall';
 import { ROUTES } from '../../config/routes';
 import { PaywallScreen } from '../../screens/premium/PaywallScreen';
 import { LegalTextScreen } from '../../screens/settings/LegalTextScreen';
@@ -11,6 +12,10 @@ export const settingsScreens = [
         component: PaywallScreen,
         titleKey: 'premium.title',
         // A native modal would cover the app's toasts and sheets.
-        options: { headerShown: false, animation: 'slide_from_bottom' },
+        options: {
+            headerShown: false,
+            animation: 'slide_from_bottom',
+            animationDuration: PAYWALL_TRANSITION_MS,
+        },
     },
 ];
