@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { BottomSheet } from '../../src/components/BottomSheet';
 import { Button } from '../../src/components/Button';
 import { translate } from '../../src/locales/i18n';
+import { MAX_DATE, MIN_DATE } from '../../src/utils/dates';
 
 /** Stands in for the native picker with the browser's date or time input. */
 export const BrowserDateTimePicker = ({ isVisible, mode, title, value, onConfirm, onCancel }) => {
@@ -20,8 +21,8 @@ export const BrowserDateTimePicker = ({ isVisible, mode, title, value, onConfirm
                 type={mode}
                 aria-label={title}
                 defaultValue={value}
-                min={mode === 'date' ? '1900-01-01' : undefined}
-                max={mode === 'date' ? '2100-12-31' : undefined}
+                min={mode === 'date' ? MIN_DATE : undefined}
+                max={mode === 'date' ? MAX_DATE : undefined}
                 required
             />
         </BottomSheet>

@@ -21,6 +21,8 @@ const openConnection = async () => {
         await connection.executeAsync('PRAGMA foreign_keys = ON');
         // Overwrites deleted rows, so that "delete" leaves nothing readable in the file.
         await connection.executeAsync('PRAGMA secure_delete = ON');
+        // A large statement spills its journal to a temporary file, for which SQLite may find no directory on Android.
+        await connection.executeAsync('PRAGMA temp_store = MEMORY');
     } catch (error) {
         // The library refuses to open a name that is still open, which would fail every retry.
         connection.close();

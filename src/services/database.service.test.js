@@ -52,6 +52,12 @@ test('turns foreign keys on', async () => {
     expect(rows).toEqual([{ foreign_keys: 1 }]);
 });
 
+test('keeps temporary data in memory', async () => {
+    const { rows } = await database.execute('PRAGMA temp_store');
+
+    expect(rows).toEqual([{ temp_store: 2 }]);
+});
+
 test('runs the migrations', async () => {
     await migrateDatabase(database);
 

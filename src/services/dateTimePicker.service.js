@@ -5,12 +5,14 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
 import { useColors, useIsDarkTheme } from '../theme/theme';
-import { getLocalTime, toDateString, toLocalDate } from '../utils/dates';
+import { MAX_DATE, MIN_DATE, getLocalTime, toDateString, toLocalDate } from '../utils/dates';
 
 // java.util.Calendar numbers the weekdays from Sunday = 1.
 const ANDROID_MONDAY = 2;
 // Times are shown on a day without a DST transition, on which every time exists.
 const TIME_REFERENCE_DATE = '2026-01-15';
+
+const DATE_LIMITS = { minimumDate: toLocalDate(MIN_DATE), maximumDate: toLocalDate(MAX_DATE) };
 
 const parseValue = (mode, value) =>
     mode === 'date' ? toLocalDate(value) : new Date(`${TIME_REFERENCE_DATE}T${value}:00`);
@@ -33,6 +35,7 @@ const AndroidDialog = props => {
         DateTimePickerAndroid.open({
             mode,
             value: parseValue(mode, value),
+            ...DATE_LIMITS,
             is24Hour: true,
             firstDayOfWeek: ANDROID_MONDAY,
             positiveButton: { label: t('actions.done') },
@@ -70,6 +73,7 @@ const IosSheet = ({ isVisible, mode, title, value, onConfirm, onCancel }) => {
             <NativeDateTimePicker
                 mode={mode}
                 value={parseValue(mode, shownValue)}
+                {...DATE_LIMITS}
                 display={mode === 'date' ? 'inline' : 'spinner'}
                 // Gives Turkish names and 24-hour time whatever the phone's region is.
                 locale="tr-TR"

@@ -51,6 +51,11 @@ const updatePicker = async props => {
 
 const getLocalTimestamp = dateTime => new Date(dateTime).getTime();
 
+const EXPECTED_LIMITS = {
+    minimumDate: getLocalTimestamp('1900-01-01T12:00'),
+    maximumDate: getLocalTimestamp('2100-12-31T12:00'),
+};
+
 beforeEach(() => jest.clearAllMocks());
 
 describeOnAndroid('on Android', () => {
@@ -72,6 +77,12 @@ describeOnAndroid('on Android', () => {
             firstDayOfWeek: 2,
             dialogButtons: { positive: { label: 'Tamam' }, negative: { label: 'Vazgeç' } },
         });
+    });
+
+    test('limits the dialog to the years 1900 to 2100', async () => {
+        await renderPicker();
+
+        expect(RNCDatePicker.open.mock.calls[0][0]).toMatchObject(EXPECTED_LIMITS);
     });
 
     test('confirms a date decades back', async () => {
@@ -132,6 +143,12 @@ describeOnIos('on iOS', () => {
     const select = dateTime =>
         fireEvent(getNativePicker(), 'change', { nativeEvent: { timestamp: getLocalTimestamp(dateTime) } });
     const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
+
+    test('limits the calendar to the years 1900 to 2100', async () => {
+        await renderPicker();
+
+        expect(getNativePicker().props).toMatchObject(EXPECTED_LIMITS);
+    });
 
     test('confirms the initial value when nothing is selected', async () => {
         await renderPicker();

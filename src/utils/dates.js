@@ -9,6 +9,10 @@ import { getISODay } from 'date-fns/getISODay';
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
+// The range that the date pickers offer.
+export const MIN_DATE = '1900-01-01';
+export const MAX_DATE = '2100-12-31';
+
 const padNumber = (number, length = 2) => String(number).padStart(length, '0');
 
 /** Converts a date or month string to a local Date at noon, which no DST transition moves to another day. */
