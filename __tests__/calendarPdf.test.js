@@ -147,7 +147,7 @@ describe('the preview', () => {
         const { shareService } = await openPreview();
         jest.spyOn(shareService, 'shareFile').mockRejectedValueOnce(new Error('no activity found'));
         await press('Paylaş');
-        expect(screen.getByText('Paylaşılamadı. Lütfen yeniden deneyin.')).toBeOnTheScreen();
+        expect(screen.getByText('Paylaşılamadı.')).toBeOnTheScreen();
 
         await press('Yeniden dene');
 

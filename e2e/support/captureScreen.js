@@ -31,6 +31,9 @@ const applyFontScale = fontScale => {
     );
 };
 
+// Runs in the page. react-native-web reports a changed size to onLayout after the next frame.
+const waitForLayout = () => new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 50)));
+
 const findSeriousViolations = async page => {
     const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()
@@ -58,6 +61,7 @@ const captureScreen = async (page, name, { scrollTo, prepare } = {}) => {
         await page.mouse.move(0, 0);
         await page.waitForTimeout(ANIMATION_WAIT_MS);
         await page.evaluate(applyFontScale, fontScale);
+        await page.evaluate(waitForLayout);
         await scrollTo?.evaluate(element => element.scrollIntoView({ block: 'center' }));
         await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
         if (isAudited) {

@@ -33,16 +33,18 @@ const ToastMessage = ({ message, tone = 'success', action, onHide }) => {
     return (
         <View role="alert" style={styles.toast}>
             <Icon name={TONE_ICONS[tone]} size={20} color="onFill" />
-            <AppText variant="bodyMedium" color="onFill" style={styles.message}>
-                {message}
-            </AppText>
-            {action && (
-                <Touchable style={styles.action} onPress={handleAction}>
-                    <AppText variant="bodyStrong" color="toastAction">
-                        {action.label}
-                    </AppText>
-                </Touchable>
-            )}
+            <View style={styles.content}>
+                <AppText variant="bodyMedium" color="onFill" style={styles.message}>
+                    {message}
+                </AppText>
+                {action && (
+                    <Touchable style={styles.action} onPress={handleAction}>
+                        <AppText variant="bodyStrong" color="toastAction">
+                            {action.label}
+                        </AppText>
+                    </Touchable>
+                )}
+            </View>
         </View>
     );
 };
@@ -76,9 +78,12 @@ const useStyles = createThemedStyles(colors => ({
         borderRadius: radius.lg,
         backgroundColor: colors.toast,
     },
-    message: { flex: 1, paddingVertical: spacing.md },
+    // The action moves under the message when both do not fit.
+    content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+    message: { flexGrow: 1, flexBasis: 150, paddingVertical: spacing.md },
     action: {
         minHeight: sizes.touchTarget,
+        marginLeft: 'auto',
         justifyContent: 'center',
         paddingHorizontal: spacing.sm,
         borderRadius: radius.sm,

@@ -7,13 +7,24 @@ import { AppText } from '../AppText';
 import { FocusedInputContext } from '../FormScrollView';
 
 /** The bordered input inside TextField and NumberRow. `unit` follows the text. */
-export const TextBox = ({ label, unit, hasError, isNumeric, multiline, onChange, style, ...inputProps }) => {
+export const TextBox = ({
+    label,
+    unit,
+    hasError,
+    isNumeric,
+    multiline,
+    onChange,
+    onFocus,
+    style,
+    ...inputProps
+}) => {
     const styles = useStyles();
     const box = useRef(null);
     const focusedInput = useContext(FocusedInputContext);
 
     const handleFocus = () => {
         focusedInput.current = box.current;
+        onFocus?.();
     };
 
     const handleBlur = () => {

@@ -5,6 +5,8 @@ import { Button } from '../../components/Button';
 import { spacing } from '../../theme/tokens';
 
 const NARROW_WINDOW_WIDTH = 360;
+// A longer label wraps instead of pushing the button to the next line.
+const MAX_LABEL_WIDTH_RATIO = 0.55;
 
 // Smaller type keeps the bar on one line, which leaves more of the form visible above the keyboard.
 const getValueVariant = (value, isNarrow) => {
@@ -23,7 +25,11 @@ export const ResultBar = ({ label, value, onSave }) => {
     return (
         <View style={styles.bar}>
             <View accessible aria-live="polite" testID="calculator-result" style={styles.result}>
-                <AppText variant="secondary" color="textSecondary" style={styles.label}>
+                <AppText
+                    variant="secondary"
+                    color="textSecondary"
+                    style={{ maxWidth: width * MAX_LABEL_WIDTH_RATIO }}
+                >
                     {label}
                 </AppText>
                 <AppText
@@ -47,7 +53,5 @@ export const ResultBar = ({ label, value, onSave }) => {
 const styles = StyleSheet.create({
     bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
     result: { flexGrow: 1000, maxWidth: '100%' },
-    // A long label wraps instead of widening the result.
-    label: { width: 0, minWidth: '100%' },
     button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });
