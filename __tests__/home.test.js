@@ -78,6 +78,15 @@ test('shows the outdated banner when the app returns to the foreground after the
     expect(screen.getByText(/Değerler güncel olmayabilir/)).toBeOnTheScreen();
 });
 
+test('updates the greeting when the app returns to the foreground on the same day', async () => {
+    const { clock } = await openApp({ settings: { fullName: 'Elif Yılmaz' } });
+
+    clock.setNow('2026-10-14T19:00');
+    await returnToForeground();
+
+    expect(screen.getByText('İyi akşamlar, Elif')).toBeOnTheScreen();
+});
+
 test('keeps the tools usable when the calendar fails to load', async () => {
     const services = await openApp();
     await services.database.execute('ALTER TABLE shift_entries RENAME TO unavailable');

@@ -15,6 +15,19 @@ test('empty Home with outdated coefficients, and All Tools', async ({ app, page 
     await captureScreen(page, 'home-all-tools');
 });
 
+test('Home with sections that fail to load', async ({ app, page }) => {
+    await app.open();
+    await app.runInPreview(({ restart, services }) =>
+        restart(() =>
+            services.database.executeBatch([
+                { sql: 'ALTER TABLE shift_entries RENAME TO unavailable_shifts' },
+                { sql: 'ALTER TABLE salary_months RENAME TO unavailable_months' },
+            ]),
+        ),
+    );
+    await captureScreen(page, 'home-load-failed');
+});
+
 test('Profile', async ({ app, page }) => {
     await app.open({ sample: 'health' });
     await captureScreen(page, 'home-salary', { scrollTo: app.getButton(/Kayıtlı hesaplamalar/) });
@@ -22,7 +35,7 @@ test('Profile', async ({ app, page }) => {
     await app.press(/Elif Yılmaz/);
     await captureScreen(page, 'profile');
     await app.toggleSwitch('Riskli birim');
-    await captureScreen(page, 'profile-pay', { scrollTo: app.getButton(/^Derece veya ek gösterge/) });
+    await captureScreen(page, 'profile-pay', { scrollTo: app.getControl('radio', 'Doktora') });
     await app.press(/^Unvan grubu/);
     await captureScreen(page, 'profile-title-group');
     await app.press('Kapat');

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useMemo, useReducer, useRef, useState } from 'react';
-import { AppState } from 'react-native';
 import { QUERY_SCOPES } from '../config/queryClient';
 import { savePremiumStatus } from '../database/premiumRepository';
 import { getRemainingPremiumMs } from '../domain/billing';
+import { subscribeToForeground } from './foreground';
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';
 import { createSubscriptionClient } from './subscriptionClient';
@@ -42,14 +42,7 @@ export const PremiumProvider = ({ children }) => {
         subscriptionClient.checkStatus();
     }, [subscriptionClient, revision]);
 
-    useEffect(() => {
-        const listener = AppState.addEventListener('change', appState => {
-            if (appState === 'active') {
-                refreshStatus();
-            }
-        });
-        return () => listener.remove();
-    }, []);
+    useEffect(() => subscribeToForeground(refreshStatus), []);
 
     useEffect(() => {
         if (remainingMs === 0) {

@@ -1,25 +1,25 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { toDateString } from '../utils/dates';
+import { subscribeToForeground } from './foreground';
 import { useServices } from './ServicesContext';
 
 const TodayContext = createContext(null);
+const HourContext = createContext(null);
 
-/** Provides the local date, read again whenever the app returns to the foreground. */
+/** Provides the local date and hour, read again whenever the app returns to the foreground. */
 export const TodayProvider = ({ children }) => {
     const { clock } = useServices();
-    const [today, setToday] = useState(() => toDateString(clock.now()));
+    const [now, setNow] = useState(() => clock.now());
 
-    useEffect(() => {
-        const subscription = AppState.addEventListener('change', appState => {
-            if (appState === 'active') {
-                setToday(toDateString(clock.now()));
-            }
-        });
-        return () => subscription.remove();
-    }, [clock]);
+    useEffect(() => subscribeToForeground(() => setNow(clock.now())), [clock]);
 
-    return <TodayContext value={today}>{children}</TodayContext>;
+    return (
+        <TodayContext value={toDateString(now)}>
+            <HourContext value={now.getHours()}>{children}</HourContext>
+        </TodayContext>
+    );
 };
 
 export const useToday = () => useContext(TodayContext);
+
+export const useCurrentHour = () => useContext(HourContext);

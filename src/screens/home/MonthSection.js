@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { InlineAlert } from '../../components/InlineAlert';
+import { ListSection } from '../../components/ListSection';
 import { MetricPanel } from '../../components/MetricPanel';
 import { Section } from '../../components/Section';
 import { ROUTES } from '../../config/routes';
@@ -31,7 +32,11 @@ export const MonthSection = ({ month }) => {
     const openCalendar = () => navigation.navigate(ROUTES.CALENDAR, { month });
 
     if (shiftMonth.isError) {
-        return <SectionError query={shiftMonth} />;
+        return (
+            <ListSection title={t('home.month.title')}>
+                <SectionError query={shiftMonth} />
+            </ListSection>
+        );
     }
 
     const hourMetrics = WORK_CATEGORIES.filter(
@@ -50,12 +55,14 @@ export const MonthSection = ({ month }) => {
     // Police shifts are ordinary working time, so a month of them has no figure to show.
     const isPayShown = !isReference || summary?.hasPayableHours;
     const entryCountMetric = { label: t('home.month.entryCount'), value: summary?.entryCount ?? NO_VALUE };
+    const emptyNote = summary?.entryCount === 0 && t('home.month.emptyNote');
+    const referenceNote = isReference && isPayShown && t('home.month.referenceNote');
 
     return (
         <Section
             title={t('home.month.title')}
             action={{ label: t('home.month.openCalendar'), onPress: openCalendar }}
-            note={isReference && isPayShown && t('home.month.referenceNote')}
+            note={emptyNote || referenceNote}
         >
             <MetricPanel metrics={[...hourMetrics, isPayShown ? payMetric : entryCountMetric]} />
             {summary?.missingPayReason === 'workScheduleUnknown' && (

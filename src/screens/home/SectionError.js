@@ -1,10 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { InlineAlert } from '../../components/InlineAlert';
+import { ListRow } from '../../components/ListRow';
 
-/** Replaces a section of Home whose query failed, so that the tools stay usable. */
+/** The row that replaces the content of a section whose query failed, so that the rest of Home stays usable. */
 export const SectionError = ({ query }) => {
     const { t } = useTranslation();
     return (
-        <InlineAlert tone="danger" icon="refresh" message={t('home.loadFailed')} onPress={query.refetch} />
+        <ListRow
+            icon="alert-circle-outline"
+            color="danger"
+            title={t('home.loadFailed')}
+            subtitle={t('home.retryHint')}
+            trailingIcon="refresh"
+            onPress={query.refetch}
+        />
     );
 };

@@ -11,10 +11,11 @@ const DAY_PERIODS = [
     { key: 'night', endHour: 24 },
 ];
 
-/** 'Günaydın, Elif', or the greeting alone without a name. */
+/** 'Günaydın, Elif', or the greeting alone without a name. Titles and initials, which end in a dot, are skipped. */
 export const formatGreeting = (hour, fullName) => {
     const greeting = translate(`home.greetings.${DAY_PERIODS.find(period => hour < period.endHour).key}`);
-    return fullName ? `${greeting}, ${fullName.split(/\s/)[0]}` : greeting;
+    const firstName = fullName?.split(/\s+/).find(word => !word.endsWith('.'));
+    return firstName ? `${greeting}, ${firstName}` : greeting;
 };
 
 const formatUpcomingDay = (date, today) => {

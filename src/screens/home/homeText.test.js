@@ -10,6 +10,13 @@ test.each([
     expect(formatGreeting(hour, null)).toBe(greeting);
 });
 
+test.each(['Elif Yılmaz', 'Uzm. Dr. Elif Yılmaz', 'A. Elif Yılmaz'])(
+    'greets %s by the first name',
+    fullName => {
+        expect(formatGreeting(9, fullName)).toBe('Günaydın, Elif');
+    },
+);
+
 test.each([
     ['2026-10-14', 'bugün'],
     ['2026-10-15', 'yarın'],
