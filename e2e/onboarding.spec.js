@@ -1,26 +1,18 @@
 const { expect, test } = require('./support/fixtures');
-
-const passWelcome = async app => {
-    await app.openFreshInstall();
-    await app.choose(/Sağlık personeli/);
-    await app.press(/Katsayı bağımsızdır/, 'checkbox');
-    await app.press('Devam');
-    await expect(app.getButton('Atla')).toBeVisible();
-};
+const { passOnboarding, passWelcome } = require('./support/onboarding');
 
 const getToolTiles = page => page.getByTestId('tool-grid').filter({ visible: true }).getByRole('button');
 
-test('shows duty and on-call first on Home for health staff', async ({ app, page }) => {
-    await passWelcome(app);
+test.beforeEach(({ app }) => app.openFreshInstall());
 
-    await app.press('Atla');
+test('shows duty and on-call first on Home for health staff', async ({ app, page }) => {
+    await passOnboarding(app);
 
     await expect(getToolTiles(page).first()).toContainText('Nöbet ve icap');
 });
 
 test('lists all six calculators under All Tools', async ({ app, page }) => {
-    await passWelcome(app);
-    await app.press('Atla');
+    await passOnboarding(app);
 
     await app.press('Tüm araçlar');
 
@@ -36,6 +28,7 @@ test('lists all six calculators under All Tools', async ({ app, page }) => {
 
 test('resumes at the Profile prompt after a reload', async ({ app, page }) => {
     await passWelcome(app);
+    await expect(app.getButton('Atla')).toBeVisible();
 
     await page.reload();
 

@@ -7,3 +7,11 @@ jest.mock(
 
 // Property tests use one fixed seed, so a failure is reproducible.
 fc.configureGlobal({ seed: 657, numRuns: 200 });
+
+// react-native-modal 13 uses InteractionManager whenever a sheet opens. Every other warning is printed.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+    if (!String(message).startsWith('InteractionManager has been deprecated')) {
+        printWarning(message, ...details);
+    }
+};

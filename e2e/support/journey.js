@@ -1,4 +1,5 @@
 const { expect } = require('@playwright/test');
+const { passWelcome } = require('./onboarding');
 
 const PROFESSION_NAMES = {
     teacher: /Öğretmen/,
@@ -25,9 +26,7 @@ const fillProfilePrompt = async (app, { serviceStartDate, ...textValues }) => {
  */
 const startJourney = async (app, { profession, today, profile }) => {
     await app.openFreshInstall({ today });
-    await app.choose(PROFESSION_NAMES[profession]);
-    await app.press(/Katsayı bağımsızdır/, 'checkbox');
-    await app.press('Devam');
+    await passWelcome(app, PROFESSION_NAMES[profession]);
     await (profile ? fillProfilePrompt(app, profile) : app.press('Atla'));
     await expect(app.getButton('Ayarlar')).toBeVisible();
 };

@@ -24,5 +24,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'space-between',
         marginBottom: spacing.md,
+        // Offsets the button's padding, so its label ends at the screen's margin.
+        marginRight: -spacing.md,
     },
 });

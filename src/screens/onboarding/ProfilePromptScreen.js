@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { DateTimeField } from '../../components/form/DateTimeField';
+import { SwitchRow } from '../../components/form/SwitchRow';
 import { TextField } from '../../components/form/TextField';
 import { ScreenLayout } from '../../components/ScreenLayout';
+import { isHealthTitleGroup } from '../../domain/profile';
 import { useFinishOnboarding } from '../../hooks/useOnboarding';
 import { useProfileForm } from '../../hooks/useProfileForm';
 import { OnboardingHeading } from './OnboardingHeading';
@@ -37,6 +40,15 @@ export const ProfilePromptScreen = () => {
                 label={t('profileFields.serviceStartDate')}
                 isClearable
             />
+            {isHealthTitleGroup(form.payProfile.titleGroup) && (
+                <Card>
+                    <SwitchRow
+                        {...form.getFieldProps('isHighRiskUnit')}
+                        label={t('profileFields.isHighRiskUnit')}
+                        hint={t('profileFields.isHighRiskUnitHint')}
+                    />
+                </Card>
+            )}
         </ScreenLayout>
     );
 };

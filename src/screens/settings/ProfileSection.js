@@ -36,6 +36,7 @@ export const ProfileSection = () => {
                     icon="account-outline"
                     title={t('profile.title')}
                     subtitle={[fullName, title].filter(Boolean).join(' · ') || t('settings.emptyProfile')}
+                    subtitleLineCount={2}
                     onPress={() => navigation.navigate(ROUTES.PROFILE)}
                 />
                 <ListRow
