@@ -47,7 +47,7 @@ test('plans a leave over a duty and copies its petition in at most 10 actions', 
     const readClipboard = () => app.runInPreview(({ services }) => services.clipboard.copiedTexts.join());
     await expect
         .poll(readClipboard)
-        .toMatch(/2027 yılı .*12 gününü 25\.01\.2027 .*08\.02\.2027 .*adres: Lale Cad/s);
+        .toMatch(/2027 yılına .*12 gününü 25\.01\.2027 .*08\.02\.2027 .*adres: Lale Cad/s);
     expect(app.actionCount).toBeLessThanOrEqual(10);
 });
 
