@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { QUERY_SCOPES } from '../../config/queryClient';
+import { subscribeToForeground } from '../../context/foreground';
 import { useServices } from '../../context/ServicesContext';
 import { findNextShiftEntry } from '../../database/shiftRepository';
 import { listShiftTypes } from '../../database/shiftTypeRepository';
@@ -22,14 +22,7 @@ export const useNextShift = () => {
     });
     const { refetch } = query;
 
-    useEffect(() => {
-        const subscription = AppState.addEventListener('change', appState => {
-            if (appState === 'active') {
-                refetch();
-            }
-        });
-        return () => subscription.remove();
-    }, [refetch]);
+    useEffect(() => subscribeToForeground(refetch), [refetch]);
 
     return query;
 };
