@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DeferredConfirmSheet } from '../../components/DeferredConfirmSheet';
 import { useShowToast } from '../../context/ToastContext';
 import { useDeleteSalaryMonth } from '../../hooks/salary/useSalaryMutations';
 import { formatMonth } from '../../utils/dateFormat';
@@ -13,14 +13,10 @@ export const DeleteMonthButton = memo(({ salaryMonth, onDeleted }) => {
     const navigation = useNavigation();
     const deleteSalaryMonth = useDeleteSalaryMonth();
     const showToast = useShowToast();
-    const [step, setStep] = useState('idle');
+    const [isAsking, setIsAsking] = useState(false);
     const month = formatMonth(salaryMonth.month);
 
-    // Deleting unmounts the sheet, so it waits until the sheet has closed.
-    const deleteIfConfirmed = async () => {
-        if (step !== 'confirmed') {
-            return;
-        }
+    const deleteMonth = async () => {
         const { isSuccess } = await deleteSalaryMonth(salaryMonth.id);
         if (isSuccess) {
             showToast({ message: t('salary.delete.done', { month }) });
@@ -35,17 +31,16 @@ export const DeleteMonthButton = memo(({ salaryMonth, onDeleted }) => {
                 variant="dangerOutline"
                 icon="trash-can-outline"
                 label={t('salary.delete.action')}
-                onPress={() => setStep('asking')}
+                onPress={() => setIsAsking(true)}
             />
-            <ConfirmSheet
-                isVisible={step === 'asking'}
+            <DeferredConfirmSheet
+                isVisible={isAsking}
                 isDestructive
                 title={t('salary.delete.title', { month })}
                 message={t('salary.delete.message')}
                 confirmLabel={t('actions.delete')}
-                onConfirm={() => setStep('confirmed')}
-                onCancel={() => setStep('idle')}
-                onClosed={deleteIfConfirmed}
+                onClose={() => setIsAsking(false)}
+                onConfirmed={deleteMonth}
             />
         </>
     );

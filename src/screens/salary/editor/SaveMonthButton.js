@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { DeferredConfirmSheet } from '../../../components/DeferredConfirmSheet';
 import { useShowToast } from '../../../context/ToastContext';
 import { FREE_SALARY_MONTH_COUNT, PREMIUM_FEATURES, getSalaryMonthLimit } from '../../../domain/freeLimits';
 import { getLockOutcome } from '../../../domain/salary/salaryHistory';
@@ -38,7 +38,7 @@ export const SaveMonthButton = ({ form, otherRecords, onSaved }) => {
             return runWithPremium(PREMIUM_FEATURES.SALARY_HISTORY, () => saveRecord(record));
         }
         if (displacedMonth) {
-            return setNotice({ record, displacedMonth, step: 'asking' });
+            return setNotice({ record, displacedMonth, isVisible: true });
         }
         return saveRecord(record);
     };
@@ -47,14 +47,13 @@ export const SaveMonthButton = ({ form, otherRecords, onSaved }) => {
         <>
             <Button label={t('actions.save')} onPress={() => form.submit(saveWithinLimit)} />
             {notice && (
-                <ConfirmSheet
-                    isVisible={notice.step === 'asking'}
+                <DeferredConfirmSheet
+                    isVisible={notice.isVisible}
                     title={t('salary.editor.lockTitle', { month: formatMonth(notice.displacedMonth) })}
                     message={t('salary.editor.lockMessage', { count: FREE_SALARY_MONTH_COUNT })}
                     confirmLabel={t('salary.editor.saveAnyway')}
-                    onConfirm={() => setNotice({ ...notice, step: 'confirmed' })}
-                    onCancel={() => setNotice({ ...notice, step: 'cancelled' })}
-                    onClosed={() => notice.step === 'confirmed' && saveRecord(notice.record)}
+                    onClose={() => setNotice({ ...notice, isVisible: false })}
+                    onConfirmed={() => saveRecord(notice.record)}
                 />
             )}
         </>
