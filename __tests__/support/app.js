@@ -68,7 +68,7 @@ export const typeText = async (label, text) => {
 
 export const toggleSwitch = async label => {
     const control = screen.getByRole('switch', { name: label });
-    fireEvent(control, 'valueChange', !control.props.value);
+    fireEvent(control, 'valueChange', !control.props.accessibilityState.checked);
     await waitForIdle();
 };
 

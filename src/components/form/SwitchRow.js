@@ -8,7 +8,9 @@ export const SwitchRow = memo(({ label, hint, value, onChange }) => {
     const colors = useColors();
     const control = (
         <Switch
+            accessible
             aria-label={label}
+            accessibilityState={{ checked: value }}
             value={value}
             color={colors.onFill}
             thumbColor={colors.onFill}
