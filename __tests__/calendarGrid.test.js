@@ -59,10 +59,20 @@ describe('month grid', () => {
 
     test('offers a retry when a month cannot be read', async () => {
         const { database } = await openCalendar();
+        await press('Ekim 2026');
         jest.spyOn(database, 'execute').mockRejectedValueOnce(new Error('disk I/O error'));
-        await press('Sonraki ay');
+        await press('Aralık 2026', 'radio');
 
         await press('Yeniden dene');
+
+        expect(screen.getByText('Aralık 2026')).toBeOnTheScreen();
+    });
+
+    test('shows the next month from rows that it has already read', async () => {
+        const { database } = await openCalendar();
+        jest.spyOn(database, 'execute').mockRejectedValue(new Error('disk I/O error'));
+
+        await press('Sonraki ay');
 
         expect(screen.getByText('Kasım 2026')).toBeOnTheScreen();
     });

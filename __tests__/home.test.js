@@ -1,6 +1,14 @@
 import { screen, within } from '@testing-library/react-native';
 import shiftTypes from '../src/data/shiftTypes.json';
-import { openApp, openTab, press, restartApp, returnToForeground } from './support/app';
+import {
+    advanceTime,
+    openApp,
+    openTab,
+    press,
+    restartApp,
+    returnToForeground,
+    waitForIdle,
+} from './support/app';
 
 const buildDuty = date => ({ id: date, date, start: '08:00', end: '08:00', typeId: shiftTypes.duty24.id });
 
@@ -95,4 +103,13 @@ test('keeps the tools usable when the calendar fails to load', async () => {
 
     expect(screen.getByText(/Bu bölüm yüklenemedi/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Fazla mesai/ })).toBeOnTheScreen();
+});
+
+test('mounts the other tabs while the user stays on Home', async () => {
+    await openApp();
+
+    await advanceTime(3000);
+    await waitForIdle();
+
+    expect(screen.getByText('Mazeret izni', { includeHiddenElements: true })).not.toBeVisible();
 });

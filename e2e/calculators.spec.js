@@ -97,3 +97,14 @@ test('discards an edited overtime entry after a confirmation', async ({ app }) =
     await app.waitForSheetToClose();
     await expect(app.getButton(/Ay sonu raporları/)).toContainText('2,5 saat');
 });
+
+test('loads the oldest of 100 saved calculations while scrolling', async ({ app, page }) => {
+    await app.open({ yearCount: 2, isPremium: true });
+    await app.press(/Kayıtlı hesaplamalar/);
+    await app.getText('Zam hesabı 1').hover();
+
+    await expect(async () => {
+        await page.mouse.wheel(0, 2000);
+        await expect(app.getText('Zam hesabı 100')).toBeVisible({ timeout: 300 });
+    }).toPass();
+});

@@ -4,8 +4,9 @@
  */
 export const createSqlJsDatabase = (SQL, { bytes, onCommit } = {}) => {
     const connection = new SQL.Database(bytes);
-    const enableForeignKeys = () => connection.run('PRAGMA foreign_keys = ON');
-    enableForeignKeys();
+    // The file itself is in memory, so a journal file would only add the cost of the emulated file system.
+    const applyPragmas = () => connection.run('PRAGMA foreign_keys = ON; PRAGMA journal_mode = MEMORY');
+    applyPragmas();
 
     const runStatement = (sql, parameters = []) => {
         const statement = connection.prepare(sql);
@@ -39,7 +40,7 @@ export const createSqlJsDatabase = (SQL, { bytes, onCommit } = {}) => {
         exportBytes: () => {
             // Exporting reopens the connection, which resets its pragmas.
             const fileBytes = connection.export();
-            enableForeignKeys();
+            applyPragmas();
             return fileBytes;
         },
     };

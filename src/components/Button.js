@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { createThemedStyles, useColors } from '../theme/theme';
 import { radius, sizes, spacing } from '../theme/tokens';
@@ -15,34 +16,28 @@ const CONTENT_COLORS = {
 };
 
 /** `variant` is a key of CONTENT_COLORS. The label wraps instead of being truncated. */
-export const Button = ({
-    label,
-    icon,
-    variant = 'primary',
-    isLoading,
-    isDisabled,
-    style,
-    ...touchableProps
-}) => {
-    const styles = useStyles();
-    const colors = useColors();
-    const contentColor = CONTENT_COLORS[variant];
-    return (
-        <Touchable
-            aria-label={label}
-            aria-busy={isLoading}
-            disabled={isDisabled || isLoading}
-            style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
-            {...touchableProps}
-        >
-            {isLoading && <ActivityIndicator size={18} color={colors[contentColor]} aria-hidden />}
-            {icon && !isLoading && <Icon name={icon} size={19} color={contentColor} />}
-            <AppText variant="bodyStrong" color={contentColor} isCentered style={styles.label}>
-                {label}
-            </AppText>
-        </Touchable>
-    );
-};
+export const Button = memo(
+    ({ label, icon, variant = 'primary', isLoading, isDisabled, style, ...touchableProps }) => {
+        const styles = useStyles();
+        const colors = useColors();
+        const contentColor = CONTENT_COLORS[variant];
+        return (
+            <Touchable
+                aria-label={label}
+                aria-busy={isLoading}
+                disabled={isDisabled || isLoading}
+                style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
+                {...touchableProps}
+            >
+                {isLoading && <ActivityIndicator size={18} color={colors[contentColor]} aria-hidden />}
+                {icon && !isLoading && <Icon name={icon} size={19} color={contentColor} />}
+                <AppText variant="bodyStrong" color={contentColor} isCentered style={styles.label}>
+                    {label}
+                </AppText>
+            </Touchable>
+        );
+    },
+);
 
 const useStyles = createThemedStyles(colors => ({
     button: {

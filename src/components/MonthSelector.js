@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radius, sizes, spacing } from '../theme/tokens';
@@ -10,7 +10,7 @@ import { Stepper } from './Stepper';
 import { Touchable } from './Touchable';
 
 /** Steps through months with arrows; the month's name opens a picker. `children` follow the name. */
-export const MonthSelector = ({ month, onChange, children }) => {
+export const MonthSelector = memo(({ month, onChange, children }) => {
     const { t } = useTranslation();
     const [isPickerVisible, setIsPickerVisible] = useState(false);
     return (
@@ -35,7 +35,7 @@ export const MonthSelector = ({ month, onChange, children }) => {
             />
         </Stepper>
     );
-};
+});
 
 const styles = StyleSheet.create({
     month: {

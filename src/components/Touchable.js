@@ -11,6 +11,7 @@ export const Touchable = ({ onPress, role = 'button', children, ...rippleProps }
             borderless
             role={role}
             rippleColor={colors.pressed}
+            underlayColor={colors.pressed}
             onPress={handlePress}
             {...rippleProps}
         >

@@ -1,4 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, notifyManager } from '@tanstack/react-query';
+
+// The default is a timeout, which can put an extra frame between a local read and its render.
+notifyManager.setScheduler(callback => Promise.resolve().then(callback));
 
 // The first element of every query key. A mutation invalidates the scopes whose tables it changes.
 export const QUERY_SCOPES = {

@@ -11,9 +11,11 @@ const STORE_SQL = `
     ON CONFLICT (id) DO UPDATE
     SET title = excluded.title, inputsJson = excluded.inputsJson, resultJson = excluded.resultJson`;
 
-/** Lists the rows, newest first. */
-export const listSavedCalculations = async database =>
-    (await database.execute('SELECT * FROM saved_calculations ORDER BY createdAt DESC, id')).rows;
+/** Lists up to `limit` rows, newest first, after skipping `offset` rows. */
+export const listSavedCalculations = async (database, { limit, offset }) => {
+    const sql = 'SELECT * FROM saved_calculations ORDER BY createdAt DESC, id LIMIT ? OFFSET ?';
+    return (await database.execute(sql, [limit, offset])).rows;
+};
 
 export const countSavedCalculations = async database =>
     (await database.execute('SELECT COUNT(*) AS rowCount FROM saved_calculations')).rows[0].rowCount;

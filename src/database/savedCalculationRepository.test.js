@@ -43,7 +43,9 @@ test('updates a row at the limit and keeps its creation time', async () => {
         1,
     );
 
-    expect(await listSavedCalculations(database)).toEqual([buildRow('first', { title: 'Yeni' })]);
+    expect(await listSavedCalculations(database, { limit: 10, offset: 0 })).toEqual([
+        buildRow('first', { title: 'Yeni' }),
+    ]);
 });
 
 test.each([

@@ -44,9 +44,12 @@ i18n.init({
     lng: 'tr',
     resources: { tr: { translation } },
     initAsync: false,
+    // There is one namespace and every key is a nested path, so lookups skip the searches for other forms.
+    nsSeparator: false,
+    ignoreJSONStructure: false,
     // React Native renders text as text, and the document builders escape their own output.
     interpolation: { escapeValue: false },
 });
 
-/** Translates outside React. Components use the useTranslation hook. */
+/** Translates outside React, and in list rows, where mounting a useTranslation hook for each row is slow. */
 export const translate = (key, parameters) => i18n.t(key, parameters);

@@ -10,10 +10,6 @@ import { DateTimePicker } from './dateTimePicker.service';
 
 jest.useFakeTimers();
 
-// The library has one set of files per platform, and a test run resolves only that of TEST_PLATFORM.
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
-const describeOnIos = Platform.OS === 'ios' ? describe : describe.skip;
-
 const onConfirm = jest.fn();
 const onCancel = jest.fn();
 
@@ -58,7 +54,7 @@ const EXPECTED_LIMITS = {
 
 beforeEach(() => jest.clearAllMocks());
 
-describeOnAndroid('on Android', () => {
+const defineAndroidTests = () => {
     const { RNCDatePicker, RNCTimePicker } = nativeModules;
 
     beforeEach(() => RNCDatePicker.open.mockReturnValue(new Promise(() => {})));
@@ -136,9 +132,9 @@ describeOnAndroid('on Android', () => {
 
         expect(RNCDatePicker.dismiss).toHaveBeenCalledTimes(1);
     });
-});
+};
 
-describeOnIos('on iOS', () => {
+const defineIosTests = () => {
     const getNativePicker = () => screen.UNSAFE_getByType('RNDateTimePicker');
     const select = dateTime =>
         fireEvent(getNativePicker(), 'change', { nativeEvent: { timestamp: getLocalTimestamp(dateTime) } });
@@ -195,4 +191,7 @@ describeOnIos('on iOS', () => {
 
         expect(getNativePicker().props.date).toBe(getLocalTimestamp('2026-10-14T12:00'));
     });
-});
+};
+
+// The library has one set of files per platform, and a test run resolves only that of TEST_PLATFORM.
+describe(`on ${Platform.OS}`, Platform.select({ android: defineAndroidTests, ios: defineIosTests }));

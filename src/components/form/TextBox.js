@@ -6,6 +6,9 @@ import { MAX_FONT_SCALE, fonts, radius, sizes, spacing } from '../../theme/token
 import { AppText } from '../AppText';
 import { FocusedInputContext } from '../FormScrollView';
 
+// Paper animates its floating label when the text becomes empty or not, also when there is no label.
+const WITHOUT_ANIMATION = { animation: { scale: 0 } };
+
 /** The bordered input inside TextField and NumberRow. `unit` follows the text. */
 export const TextBox = ({
     label,
@@ -52,6 +55,7 @@ export const TextBox = ({
         <TextInput
             mode="outlined"
             dense
+            theme={WITHOUT_ANIMATION}
             aria-label={label}
             error={hasError}
             multiline={multiline}

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { QUERY_SCOPES } from '../../config/queryClient';
 import { useServices } from '../../context/ServicesContext';
 import {
@@ -11,9 +11,21 @@ import { useDatabaseMutation } from '../useDatabaseMutation';
 
 const SCOPE = QUERY_SCOPES.SAVED_CALCULATIONS;
 
+const PAGE_SIZE = 30;
+
+const joinPages = ({ pages }) => pages.flat();
+
+/** An infinite query whose data is the rows loaded so far, newest first. */
 export const useSavedCalculations = () => {
     const { database } = useServices();
-    return useQuery({ queryKey: [SCOPE, 'list'], queryFn: () => listSavedCalculations(database) });
+    return useInfiniteQuery({
+        queryKey: [SCOPE, 'list'],
+        queryFn: ({ pageParam: offset }) => listSavedCalculations(database, { limit: PAGE_SIZE, offset }),
+        initialPageParam: 0,
+        getNextPageParam: (lastPage, _pages, offset) =>
+            lastPage.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
+        select: joinPages,
+    });
 };
 
 /** A query whose data is the number of saved calculations. */

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
 import { QUERY_SCOPES } from '../../config/queryClient';
 import { useServices } from '../../context/ServicesContext';
 import { useSettings } from '../../context/SettingsContext';
@@ -11,7 +11,10 @@ import { getSummaryDateRange, summarizeMonth } from '../../domain/shifts/monthSu
 import { filterByMonth } from '../../domain/shifts/payableHours';
 import { attachShiftTypes } from '../../domain/shifts/shiftTypes';
 import { groupBy } from '../../utils/collections';
-import { getFirstDate, getLastDate } from '../../utils/dates';
+import { addMonths, getFirstDate, getLastDate } from '../../utils/dates';
+
+// Leaves the frames after a change to the month on screen.
+const PREFETCH_DELAY_MS = 150;
 
 const loadMonthRecords = async (database, month) => {
     const { startDate, endDate } = getSummaryDateRange(month);
@@ -34,6 +37,11 @@ const buildShiftMonth = (records, settings) => {
     };
 };
 
+const buildMonthQuery = (database, month) => ({
+    queryKey: [QUERY_SCOPES.CALENDAR, 'month', month],
+    queryFn: () => loadMonthRecords(database, month),
+});
+
 /**
  * A query of { month, entries, entriesByDate, types, leaves, summary }. Each entry has its `type`, and `summary`
  * is the result of summarizeMonth for the current Profile.
@@ -42,9 +50,26 @@ export const useShiftMonth = (month, queryOptions) => {
     const { database } = useServices();
     const settings = useSettings();
     return useQuery({
-        queryKey: [QUERY_SCOPES.CALENDAR, 'month', month],
-        queryFn: () => loadMonthRecords(database, month),
+        ...buildMonthQuery(database, month),
         select: useCallback(records => buildShiftMonth(records, settings), [settings]),
         ...queryOptions,
     });
+};
+
+/** Loads the months before and after each new `shiftMonth`, so that stepping to one takes a single render. */
+export const usePrefetchAdjacentMonths = shiftMonth => {
+    const { database } = useServices();
+    const queryClient = useQueryClient();
+
+    useEffect(() => {
+        if (!shiftMonth) {
+            return undefined;
+        }
+        const timer = setTimeout(() => {
+            for (const step of [-1, 1]) {
+                queryClient.prefetchQuery(buildMonthQuery(database, addMonths(shiftMonth.month, step)));
+            }
+        }, PREFETCH_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, [database, queryClient, shiftMonth]);
 };

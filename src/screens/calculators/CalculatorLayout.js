@@ -5,6 +5,7 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { useShowToast } from '../../context/ToastContext';
 import { useReopenedCalculation } from '../../hooks/calculators/useCalculatorForm';
 import { useSaveCalculation } from '../../hooks/calculators/useSaveCalculation';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { formatResult } from './calculatorFormat';
 import { ResultBar } from './ResultBar';
 import { SaveCalculationSheet } from './SaveCalculationSheet';
@@ -39,14 +40,14 @@ export const CalculatorLayout = ({
         onSaved: () => form.resetInputs(form.inputs),
     });
 
-    const handleSave = () => {
+    const handleSave = useStableCallback(() => {
         Keyboard.dismiss();
         form.submit(() =>
             canSave
                 ? requestSave()
                 : showToast({ message: noResultMessage ?? t('calculators.noResult'), tone: 'neutral' }),
         );
-    };
+    });
 
     return (
         <>

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { QueryContent } from '../../components/QueryContent';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
@@ -9,7 +9,7 @@ import { useToday } from '../../context/TodayContext';
 import { findLeaveOnDate } from '../../domain/shifts/requiredHours';
 import { listSelectableTypes } from '../../domain/shifts/shiftTypes';
 import { useQuickAdd } from '../../hooks/calendar/useQuickAdd';
-import { useShiftMonth } from '../../hooks/calendar/useShiftMonth';
+import { usePrefetchAdjacentMonths, useShiftMonth } from '../../hooks/calendar/useShiftMonth';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { getMonth } from '../../utils/dates';
 import { CalendarLinks } from './CalendarLinks';
@@ -26,6 +26,9 @@ export const CalendarScreen = ({ navigation, route: { params } }) => {
     const [month, setMonth] = useState(params?.month ?? getMonth(today));
     const [daySheet, setDaySheet] = useState({ isVisible: false, date: today });
     const query = useShiftMonth(month, { placeholderData: keepPreviousData });
+    // The grid is drawn first; what lies below it follows in a later frame.
+    const deferredMonth = useDeferredValue(query.data);
+    usePrefetchAdjacentMonths(query.data);
     const types = listSelectableTypes(query.data?.types ?? [], profession);
     const quickAdd = useQuickAdd();
     const startQuickAdd = useStableCallback(() => quickAdd.selectType(types[0]));
@@ -61,11 +64,13 @@ export const CalendarScreen = ({ navigation, route: { params } }) => {
                             />
                             {!quickAdd.isActive && <EntryActions onStartQuickAdd={startQuickAdd} />}
                         </Section>
-                        <MonthSummary month={shiftMonth.month} summary={shiftMonth.summary} />
-                        {!quickAdd.isActive && (
+                        {deferredMonth && (
+                            <MonthSummary month={deferredMonth.month} summary={deferredMonth.summary} />
+                        )}
+                        {deferredMonth && !quickAdd.isActive && (
                             <CalendarLinks
-                                month={shiftMonth.month}
-                                hasEntries={shiftMonth.entries.length > 0}
+                                month={deferredMonth.month}
+                                hasEntries={deferredMonth.entries.length > 0}
                             />
                         )}
                         <DaySheet

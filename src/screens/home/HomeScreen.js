@@ -14,6 +14,7 @@ import { LatestSalaryRow } from './LatestSalaryRow';
 import { MonthSection } from './MonthSection';
 import { SavedCalculationsRow } from './SavedCalculationsRow';
 import { ToolGrid } from './ToolGrid';
+import { usePreloadTabs } from './usePreloadTabs';
 import { useToolDetails } from './useToolDetails';
 
 export const HomeScreen = ({ navigation }) => {
@@ -21,6 +22,7 @@ export const HomeScreen = ({ navigation }) => {
     const { profession } = useSettings();
     const month = getMonth(useToday());
     const toolDetails = useToolDetails();
+    usePreloadTabs();
     const buildLink = (labelKey, route) => ({
         label: t(labelKey),
         onPress: () => navigation.navigate(route),

@@ -8,6 +8,7 @@ import { Section } from '../../components/Section';
 import { ROUTES } from '../../config/routes';
 import { useLeaveBalance } from '../../hooks/leave/useLeaveBalance';
 import { useLeaveRecords } from '../../hooks/leave/useLeaveRecords';
+import { useIsFirstRender } from '../../hooks/useIsFirstRender';
 import { LeaveBalanceCard } from './LeaveBalanceCard';
 import { LeaveList } from './LeaveList';
 
@@ -15,6 +16,7 @@ import { LeaveList } from './LeaveList';
 export const LeavePlanner = memo(() => {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const isFirstRender = useIsFirstRender();
     const { data: balance } = useLeaveBalance();
 
     return (
@@ -34,7 +36,7 @@ export const LeavePlanner = memo(() => {
                             onPress={() => navigation.navigate(ROUTES.LEAVE_EDITOR)}
                         />
                     </Section>
-                    <LeaveList leaves={leaves} today={today} />
+                    {!isFirstRender && <LeaveList leaves={leaves} today={today} />}
                 </>
             )}
         </QueryContent>

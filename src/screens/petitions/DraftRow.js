@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { getDraftInputs } from '../../domain/petitions/drafts';
 import { getTemplate } from '../../domain/petitions/templates';
+import { translate } from '../../locales/i18n';
 import { spacing } from '../../theme/tokens';
 import { formatNumericDate } from '../../utils/dateFormat';
 import { toDateString } from '../../utils/dates';
@@ -17,11 +17,12 @@ const describeFirstDate = (template, inputs) => {
 };
 
 export const DraftRow = ({ draft, isLocked, onOpen, onDelete }) => {
-    const { t } = useTranslation();
     const template = getTemplate(draft.templateId);
     const details = [
         describeFirstDate(template, getDraftInputs(draft)),
-        t('petitions.drafts.updated', { date: formatNumericDate(toDateString(new Date(draft.updatedAt))) }),
+        translate('petitions.drafts.updated', {
+            date: formatNumericDate(toDateString(new Date(draft.updatedAt))),
+        }),
     ];
     return (
         <View style={styles.row}>
@@ -39,7 +40,7 @@ export const DraftRow = ({ draft, isLocked, onOpen, onDelete }) => {
                 icon="trash-can-outline"
                 size={22}
                 color="textTertiary"
-                label={t('petitions.drafts.delete', { title: template.shortTitle })}
+                label={translate('petitions.drafts.delete', { title: template.shortTitle })}
                 onPress={onDelete}
             />
         </View>

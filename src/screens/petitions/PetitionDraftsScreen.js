@@ -57,6 +57,9 @@ export const PetitionDraftsScreen = ({ navigation }) => {
     const renderList = drafts => (
         <FlatList
             data={drafts}
+            initialNumToRender={8}
+            windowSize={3}
+            maxToRenderPerBatch={4}
             contentContainerStyle={styles.content}
             ListHeaderComponent={
                 isPremium ? null : (

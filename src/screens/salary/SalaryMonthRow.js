@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
 import { ROUTES } from '../../config/routes';
 import { getMonthlyChange } from '../../domain/salary/salaryHistory';
+import { translate } from '../../locales/i18n';
 import { formatMonthName } from '../../utils/dateFormat';
 import { formatMoney } from '../../utils/numberFormat';
 import { formatChangeBase, formatSalaryChange, getChangeColor } from '../../utils/salaryFormat';
 
 export const SalaryMonthRow = memo(({ history, index }) => {
-    const { t } = useTranslation();
     const navigation = useNavigation();
     const { id, month, netKurus, itemCount, isRaiseMonth, isLocked } = history[index];
-    const raiseTag = isRaiseMonth && <Tag label={t('salary.raiseTag')} />;
+    const raiseTag = isRaiseMonth && <Tag label={translate('salary.raiseTag')} />;
     const openDetail = () => navigation.navigate(ROUTES.SALARY_MONTH_DETAIL, { monthId: id });
 
     if (isLocked) {
@@ -21,7 +20,7 @@ export const SalaryMonthRow = memo(({ history, index }) => {
             <ListRow
                 title={formatMonthName(month)}
                 tag={raiseTag}
-                subtitle={t('salary.locked.row')}
+                subtitle={translate('salary.locked.row')}
                 trailingIcon="lock-outline"
                 onPress={openDetail}
             />
@@ -29,7 +28,8 @@ export const SalaryMonthRow = memo(({ history, index }) => {
     }
 
     const change = getMonthlyChange(history, index);
-    const itemCountText = itemCount > 0 ? t('salary.itemCount', { count: itemCount }) : t('salary.netOnly');
+    const itemCountText =
+        itemCount > 0 ? translate('salary.itemCount', { count: itemCount }) : translate('salary.netOnly');
 
     const isChangeShown = change && !change.isLocked;
 

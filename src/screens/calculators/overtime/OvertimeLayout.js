@@ -7,6 +7,7 @@ import { buildOvertimeSnapshot } from '../../../domain/calculators/overtimeForm'
 import { getCoefficientSet } from '../../../domain/coefficients';
 import { toKurus } from '../../../domain/pay/arithmetic';
 import { calculateOvertimePay, summarizeOvertime } from '../../../domain/pay/overtime';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { formatMonth } from '../../../utils/dateFormat';
 import { getYear } from '../../../utils/dates';
 import { formatMoney, formatMoneyInput } from '../../../utils/numberFormat';
@@ -24,6 +25,7 @@ export const OvertimeLayout = ({ form, rateProps, rateNote, month, entries, mont
     const presetKurus = coefficientSet && toKurus(coefficientSet.dutyHourRates.generalOvertime);
     const hourlyRateKurus = form.values?.hourlyRate;
     const isPresetInUse = hourlyRateKurus === presetKurus;
+    const applyPreset = useStableCallback(() => rateProps.onChange(formatMoneyInput(presetKurus)));
     const summary = summarizeOvertime(entries);
     const amountKurus = form.values && calculateOvertimePay({ ...summary, hourlyRateKurus });
 
@@ -52,7 +54,7 @@ export const OvertimeLayout = ({ form, rateProps, rateNote, month, entries, mont
                             year: getYear(coefficientSet.periods.budget.periodStart),
                             rate: formatMoney(presetKurus),
                         })}
-                        onPress={() => rateProps.onChange(formatMoneyInput(presetKurus))}
+                        onPress={applyPreset}
                     />
                 )}
             </ListSection>

@@ -7,11 +7,16 @@ import { useToday } from '../../../context/TodayContext';
 import { getNewEntryDate } from '../../../domain/calculators/overtimeForm';
 import { useOvertimeMonth } from '../../../hooks/calculators/useOvertime';
 import { useOvertimeRateForm } from '../../../hooks/calculators/useOvertimeRateForm';
+import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { getMonth } from '../../../utils/dates';
 import { ActionRow } from '../ActionRow';
 import { OvertimeEntryRows } from './OvertimeEntryRows';
 import { OvertimeEntrySheet } from './OvertimeEntrySheet';
 import { OvertimeLayout } from './OvertimeLayout';
+
+// The rows below these mount a frame later.
+const FIRST_SCREEN_ROW_COUNT = 6;
 
 const MonthLog = ({ overtimeMonth, onChangeMonth }) => {
     const { t } = useTranslation();
@@ -23,10 +28,12 @@ const MonthLog = ({ overtimeMonth, onChangeMonth }) => {
 
     const openEditor = useCallback(entry => setEditor(({ key }) => ({ key: key + 1, entry })), []);
 
-    const addEntry = () =>
+    const addEntry = useStableCallback(() =>
         form.submit(({ hourlyRate }) =>
             openEditor({ date: getNewEntryDate(month, today), hourlyRateKurus: hourlyRate }),
-        );
+        ),
+    );
+    const isFirstRender = useIsFirstRender();
 
     return (
         <>
@@ -40,7 +47,12 @@ const MonthLog = ({ overtimeMonth, onChangeMonth }) => {
             >
                 <ListSection title={t('calculators.overtime.entriesTitle')}>
                     <ActionRow label={t('calculators.overtime.addEntry')} onPress={addEntry} />
-                    {entries.length > 0 && <OvertimeEntryRows entries={entries} onSelect={openEditor} />}
+                    {entries.length > 0 && (
+                        <OvertimeEntryRows
+                            entries={isFirstRender ? entries.slice(0, FIRST_SCREEN_ROW_COUNT) : entries}
+                            onSelect={openEditor}
+                        />
+                    )}
                 </ListSection>
             </OvertimeLayout>
             {editor.entry && (

@@ -7,8 +7,10 @@ import { Section } from '../../../components/Section';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { FREE_SAVED_CALCULATION_COUNT, PREMIUM_FEATURES } from '../../../domain/freeLimits';
 import { useDeleteCalculationWithUndo } from '../../../hooks/calculators/useDeleteCalculationWithUndo';
+import { useSavedCalculationCount } from '../../../hooks/calculators/useSavedCalculations';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { usePremiumGate } from '../../../hooks/usePremiumGate';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { spacing } from '../../../theme/tokens';
 import { SavedCalculationRow } from './SavedCalculationRow';
 
@@ -27,9 +29,10 @@ const ListHeader = ({ savedCount }) => {
     return <SectionHeader title={t(titleKey, { savedCount, limit })} action={!isPremium && upgradeAction} />;
 };
 
-export const SavedCalculationList = ({ rows }) => {
+export const SavedCalculationList = ({ rows, onEndReached }) => {
     const { t } = useTranslation();
-    const deleteWithUndo = useDeleteCalculationWithUndo(rows.length);
+    const savedCount = useSavedCalculationCount().data ?? rows.length;
+    const deleteWithUndo = useDeleteCalculationWithUndo(savedCount);
     const [isEditing, setIsEditing] = useState(false);
 
     // The next row moves under the finger, so the second tap of a double tap would delete it too.
@@ -38,13 +41,11 @@ export const SavedCalculationList = ({ rows }) => {
         await new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
     });
 
+    const handleDelete = useStableCallback(isEditing ? handleDeletePress : deleteWithUndo);
+
     const renderRow = ({ item, index }) => (
         <ListItemFrame isFirst={index === 0} isLast={index === rows.length - 1}>
-            <SavedCalculationRow
-                row={item}
-                isEditing={isEditing}
-                onDelete={isEditing ? handleDeletePress : deleteWithUndo}
-            />
+            <SavedCalculationRow row={item} isEditing={isEditing} onDelete={handleDelete} />
         </ListItemFrame>
     );
 
@@ -58,9 +59,11 @@ export const SavedCalculationList = ({ rows }) => {
             <FlatList
                 data={rows}
                 renderItem={renderRow}
-                windowSize={5}
+                windowSize={3}
+                maxToRenderPerBatch={4}
+                onEndReached={onEndReached}
                 contentContainerStyle={styles.content}
-                ListHeaderComponent={<ListHeader savedCount={rows.length} />}
+                ListHeaderComponent={<ListHeader savedCount={savedCount} />}
                 ListHeaderComponentStyle={styles.header}
                 ListFooterComponent={<Section note={!isEditing && t('savedCalculations.swipeHint')} />}
                 ListFooterComponentStyle={styles.footer}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useRef, useState } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
@@ -9,6 +8,8 @@ import { IconBadge } from '../../../components/IconBadge';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { TOOLS } from '../../../config/tools';
+import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
+import { translate } from '../../../locales/i18n';
 import { createThemedStyles } from '../../../theme/theme';
 import { formatNumericDate } from '../../../utils/dateFormat';
 import { toDateString } from '../../../utils/dates';
@@ -18,7 +19,6 @@ const DELETE_PANEL_WIDTH = 112;
 const DELETE_THRESHOLD = 80;
 
 const DeletePanel = ({ progress }) => {
-    const { t } = useTranslation();
     const styles = useStyles();
     // The panel is transparent at rest, or its colour would show along the edges of the row above it.
     const visibility = useAnimatedStyle(() => ({ opacity: progress.value > 0 ? 1 : 0 }));
@@ -26,7 +26,7 @@ const DeletePanel = ({ progress }) => {
         <Animated.View aria-hidden style={[styles.deletePanel, visibility]}>
             <Icon name="trash-can-outline" color="onFill" />
             <AppText variant="label" color="onFill">
-                {t('actions.delete')}
+                {translate('actions.delete')}
             </AppText>
         </Animated.View>
     );
@@ -38,10 +38,10 @@ const renderDeletePanel = progress => <DeletePanel progress={progress} />;
  * A tap reopens the calculation and a swipe deletes it. isEditing shows a delete button in place of both.
  * onDelete resolves to whether the row was deleted.
  */
-export const SavedCalculationRow = ({ row, isEditing, onDelete }) => {
-    const { t } = useTranslation();
+export const SavedCalculationRow = memo(({ row, isEditing, onDelete }) => {
     const styles = useStyles();
     const navigation = useNavigation();
+    const isFirstRender = useIsFirstRender();
     const swipeable = useRef(null);
     // The release that ends a swipe must not also count as a tap.
     const [isSwiping, setIsSwiping] = useState(false);
@@ -62,7 +62,7 @@ export const SavedCalculationRow = ({ row, isEditing, onDelete }) => {
     const contentProps = {
         leading: <IconBadge icon={TOOLS[type].icon} />,
         title,
-        subtitle: `${t(`tools.${type}`)} · ${formatNumericDate(toDateString(new Date(row.createdAt)))}`,
+        subtitle: `${translate(`tools.${type}`)} · ${formatNumericDate(toDateString(new Date(row.createdAt)))}`,
         value: formatResult(JSON.parse(row.resultJson)),
     };
 
@@ -71,11 +71,15 @@ export const SavedCalculationRow = ({ row, isEditing, onDelete }) => {
             <IconButton
                 icon="trash-can-outline"
                 color="danger"
-                label={t('savedCalculations.deleteRow', { title })}
+                label={translate('savedCalculations.deleteRow', { title })}
                 onPress={() => onDelete(row)}
             />
         );
         return <ListRow {...contentProps} trailing={deleteButton} />;
+    }
+    // Mounting the swipe gesture costs more than the row itself.
+    if (isFirstRender) {
+        return <ListRow {...contentProps} />;
     }
     return (
         <ReanimatedSwipeable
@@ -92,13 +96,13 @@ export const SavedCalculationRow = ({ row, isEditing, onDelete }) => {
                 {...contentProps}
                 trailingIcon={null}
                 disabled={isSwiping}
-                accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
+                accessibilityActions={[{ name: 'delete', label: translate('actions.delete') }]}
                 onAccessibilityAction={event => event.nativeEvent.actionName === 'delete' && onDelete(row)}
                 onPress={reopen}
             />
         </ReanimatedSwipeable>
     );
-};
+});
 
 const useStyles = createThemedStyles(colors => ({
     row: { backgroundColor: colors.surface },

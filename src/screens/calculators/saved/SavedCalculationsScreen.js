@@ -8,6 +8,8 @@ import { SavedCalculationList } from './SavedCalculationList';
 
 export const SavedCalculationsScreen = ({ navigation }) => {
     const { t } = useTranslation();
+    const query = useSavedCalculations();
+    const loadNextPage = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
     const emptyState = (
         <EmptyState
             icon="bookmark-outline"
@@ -21,8 +23,14 @@ export const SavedCalculationsScreen = ({ navigation }) => {
     );
     return (
         <ScreenLayout isScrollable={false}>
-            <QueryContent query={useSavedCalculations()}>
-                {rows => (rows.length > 0 ? <SavedCalculationList rows={rows} /> : emptyState)}
+            <QueryContent query={query}>
+                {rows =>
+                    rows.length > 0 ? (
+                        <SavedCalculationList rows={rows} onEndReached={loadNextPage} />
+                    ) : (
+                        emptyState
+                    )
+                }
             </QueryContent>
         </ScreenLayout>
     );

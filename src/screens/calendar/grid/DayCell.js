@@ -1,8 +1,6 @@
-import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useShiftColors } from '../../../components/shifts/shiftColors';
-import { ShiftTypeDot } from '../../../components/shifts/ShiftTypeDot';
 import { getHoliday } from '../../../domain/holidays';
 import { getShiftMinutes } from '../../../domain/shifts/shiftTime';
 import { createThemedStyles } from '../../../theme/theme';
@@ -14,21 +12,11 @@ import { buildDayLabel, getDayCaption } from './dayText';
 const MAX_MARK_COUNT = 2;
 const NO_ENTRIES = [];
 
-const EntryMark = ({ entry }) => {
-    const styles = useStyles();
-    const { foreground } = useShiftColors()(entry.type.color);
-    return (
-        <View style={styles.mark}>
-            <ShiftTypeDot color={entry.type.color} size={6} />
-            <AppText variant="captionStrong" style={[styles.hours, { color: foreground }]} numberOfLines={1}>
-                {formatHoursInput(getShiftMinutes(entry) / MINUTES_PER_HOUR)}
-            </AppText>
-        </View>
-    );
-};
+// The dot is a character, so that a mark is one text view; a month has up to 62 of them.
+const formatMark = entry => `• ${formatHoursInput(getShiftMinutes(entry) / MINUTES_PER_HOUR)}`;
 
 // A plain Pressable, because Touchable would ignore a quick-add tap while the previous write is pending.
-export const DayCell = memo(({ date, entries = NO_ENTRIES, isToday, isOnLeave, onPress }) => {
+export const DayCell = ({ date, entries = NO_ENTRIES, isToday, isOnLeave, onPress }) => {
     const styles = useStyles();
     const getShiftColors = useShiftColors();
     const holiday = getHoliday(date);
@@ -48,8 +36,15 @@ export const DayCell = memo(({ date, entries = NO_ENTRIES, isToday, isOnLeave, o
             <AppText variant="bodyMedium" color={holiday ? 'danger' : 'text'} style={isToday && styles.today}>
                 {getDayOfMonth(date)}
             </AppText>
-            {shownEntries.map(entry => (
-                <EntryMark key={entry.id} entry={entry} />
+            {shownEntries.map((entry, index) => (
+                <AppText
+                    key={index}
+                    variant="captionStrong"
+                    numberOfLines={1}
+                    style={[styles.hours, { color: getShiftColors(entry.type.color).foreground }]}
+                >
+                    {formatMark(entry)}
+                </AppText>
             ))}
             {hiddenEntryCount > 0 && (
                 <AppText variant="captionStrong" color="textSecondary" style={styles.hours}>
@@ -70,7 +65,7 @@ export const DayCell = memo(({ date, entries = NO_ENTRIES, isToday, isOnLeave, o
             )}
         </Pressable>
     );
-});
+};
 
 const useStyles = createThemedStyles(colors => ({
     cell: { flexGrow: 1, alignItems: 'center', paddingVertical: 4, borderRadius: radius.md },
@@ -86,7 +81,6 @@ const useStyles = createThemedStyles(colors => ({
         borderRadius: radius.md,
     },
     today: { fontFamily: fonts.bold },
-    mark: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
-    hours: { flexShrink: 1, lineHeight: 14 },
+    hours: { maxWidth: '100%', lineHeight: 14 },
     caption: { maxWidth: '100%', fontSize: 9.5, lineHeight: 12, letterSpacing: -0.35 },
 }));

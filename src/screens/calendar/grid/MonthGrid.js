@@ -38,29 +38,33 @@ const getLeaveStyles = (styles, leave, date) => [
     date === leave.endDate && styles.leaveEnd,
 ];
 
+/** One position of the grid; `date` is null outside the month. */
+const DaySlot = memo(({ date, leave, ...cellProps }) => {
+    const styles = useStyles();
+    return (
+        <View style={styles.day}>
+            {leave && <View style={getLeaveStyles(styles, leave, date)} />}
+            {date && <DayCell date={date} isOnLeave={Boolean(leave)} {...cellProps} />}
+        </View>
+    );
+});
+
 export const MonthGrid = memo(({ month, entriesByDate, leaves, onPressDate }) => {
     const styles = useStyles();
     const today = useToday();
     const minHeight = WEEK_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
     const weeks = useMemo(() => buildMonthGrid(month), [month]);
 
-    const renderDay = (date, weekdayIndex) => {
-        const leave = date && findLeaveOnDate(leaves, date);
-        return (
-            <View key={weekdayIndex} style={styles.day}>
-                {leave && <View style={getLeaveStyles(styles, leave, date)} />}
-                {date && (
-                    <DayCell
-                        date={date}
-                        entries={entriesByDate[date]}
-                        isToday={date === today}
-                        isOnLeave={Boolean(leave)}
-                        onPress={onPressDate}
-                    />
-                )}
-            </View>
-        );
-    };
+    const renderDay = (date, weekdayIndex) => (
+        <DaySlot
+            key={weekdayIndex}
+            date={date}
+            entries={entriesByDate[date]}
+            leave={date && findLeaveOnDate(leaves, date)}
+            isToday={date === today}
+            onPress={onPressDate}
+        />
+    );
 
     // Rows and cells are keyed by position, so a month change updates them instead of mounting new ones.
     return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { HeaderAction } from '../../../components/HeaderAction';
@@ -10,7 +10,7 @@ import { formatMonth } from '../../../utils/dateFormat';
 import { CalendarPdfOptions } from './CalendarPdfOptions';
 
 /** The header button that shares `month` as a PDF: the premium gate, the options sheet and then the preview. */
-export const CalendarPdfAction = ({ month }) => {
+export const CalendarPdfAction = memo(({ month }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { runWithPremium } = usePremiumGate();
@@ -47,4 +47,4 @@ export const CalendarPdfAction = ({ month }) => {
             </BottomSheet>
         </>
     );
-};
+});
