@@ -169,7 +169,13 @@ describe('duty swap', () => {
 
         await swapDuty('2026-11-03');
 
-        expect(await readEntries(services)).toEqual([{ ...DUTY, date: '2026-11-03' }]);
+        expect(await readEntries(services)).toEqual([
+            {
+                ...DUTY,
+                date: '2026-11-03',
+                note: 'Acil servis\n17 Ekim nöbeti yerine; Ayşe Demir ile değişildi.',
+            },
+        ]);
     });
 
     test.each(['17.10.2026', '03.11.2026', '08:00–08:00', 'Ayşe DEMİR'])(
@@ -191,7 +197,13 @@ describe('duty swap', () => {
 
         await swapDuty('2026-11-03');
 
-        expect(await readEntries(services)).toEqual([{ ...DUTY, date: '2026-11-03', note: 'Yoğun bakım' }]);
+        expect(await readEntries(services)).toEqual([
+            {
+                ...DUTY,
+                date: '2026-11-03',
+                note: 'Yoğun bakım\n17 Ekim nöbeti yerine; Ayşe Demir ile değişildi.',
+            },
+        ]);
     });
 
     test('rejects the current date', async () => {

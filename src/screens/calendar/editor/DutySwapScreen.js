@@ -9,7 +9,7 @@ import { ListSection } from '../../../components/ListSection';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { Section } from '../../../components/Section';
 import { useShowToast } from '../../../context/ToastContext';
-import { createSwapRules, moveEntry } from '../../../domain/shifts/dutySwap';
+import { appendNoteLine, createSwapRules, moveEntry } from '../../../domain/shifts/dutySwap';
 import { useSaveShiftEntries } from '../../../hooks/calendar/useShiftMutations';
 import { useOpenPetition } from '../../../hooks/petitions/useOpenPetition';
 import { useForm } from '../../../hooks/useForm';
@@ -33,7 +33,8 @@ export const DutySwapScreen = ({ navigation, route }) => {
     const pickedDate = form.inputs.newDate;
 
     const swapDuty = async ({ newDate, colleagueName }) => {
-        const { isSuccess } = await saveEntries([moveEntry(entry, newDate)]);
+        const swapNote = t('calendar.swap.entryNote', { colleagueName, date: formatDayAndMonth(entry.date) });
+        const { isSuccess } = await saveEntries([appendNoteLine(moveEntry(entry, newDate), swapNote)]);
         if (!isSuccess) {
             return;
         }
