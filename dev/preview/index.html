@@ -32,6 +32,7 @@
             .frame {
                 padding: 24px 0 20px;
                 border-radius: 36px;
+                overflow: hidden;
                 background: light-dark(#fff, #161b26);
                 box-shadow:
                     0 0 0 1px #8884,
