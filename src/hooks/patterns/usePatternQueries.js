@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { QUERY_SCOPES } from '../../config/queryClient';
 import { useServices } from '../../context/ServicesContext';
 import { countPatternRuns, getLastCustomCycle, listPatternRuns } from '../../database/patternRepository';
-import { listShiftEntries } from '../../database/shiftRepository';
 
 export const usePatternRuns = () => {
     const { database } = useServices();
@@ -29,10 +28,4 @@ export const useLastCustomCycle = () => {
         queryFn: () => getLastCustomCycle(database),
         gcTime: 0,
     });
-};
-
-/** Returns a function that reads the entries of a range on demand, and resolves to null when the read fails. */
-export const useReadRangeEntries = () => {
-    const { database } = useServices();
-    return ({ startDate, endDate }) => listShiftEntries(database, startDate, endDate).catch(() => null);
 };

@@ -7,8 +7,8 @@ import { useShowToast } from '../../../context/ToastContext';
 import { PREMIUM_FEATURES } from '../../../domain/freeLimits';
 import { CONFLICT_MODES, countRangeDays, listPlannedShifts } from '../../../domain/patterns/patternPlan';
 import { sumShiftMinutes } from '../../../domain/shifts/shiftTime';
+import { useShiftLookup } from '../../../hooks/calendar/useShiftLookup';
 import { useApplyPattern } from '../../../hooks/patterns/usePatternMutations';
-import { useReadRangeEntries } from '../../../hooks/patterns/usePatternQueries';
 import { usePremiumGate } from '../../../hooks/usePremiumGate';
 import { spacing } from '../../../theme/tokens';
 import { formatMinutes } from '../../../utils/numberFormat';
@@ -20,7 +20,7 @@ export const ApplyPatternBar = ({ form, plannedDays, onApplied }) => {
     const showToast = useShowToast();
     const { runWithPremium } = usePremiumGate();
     const applyPattern = useApplyPattern();
-    const readRangeEntries = useReadRangeEntries();
+    const listShifts = useShiftLookup();
     const [isApplying, setIsApplying] = useState(false);
     const [isAsking, setIsAsking] = useState(false);
     const [conflictingEntries, setConflictingEntries] = useState([]);
@@ -41,10 +41,11 @@ export const ApplyPatternBar = ({ form, plannedDays, onApplied }) => {
             showToast({ message: t('patterns.errors.noShiftInRange'), tone: 'danger' });
             return;
         }
-        const entries = await readRangeEntries(form.pattern);
+        const entries = await listShifts(form.pattern);
         if (entries === null) {
-            showToast({ message: t('states.saveFailed'), tone: 'danger' });
-        } else if (entries.length > 0) {
+            return;
+        }
+        if (entries.length > 0) {
             setConflictingEntries(entries);
             setIsAsking(true);
         } else {
