@@ -8,7 +8,6 @@ export const usePatternRuns = () => {
     return useQuery({
         queryKey: [QUERY_SCOPES.CALENDAR, 'patternRuns'],
         queryFn: () => listPatternRuns(database),
-        gcTime: 0,
     });
 };
 
@@ -20,12 +19,10 @@ export const usePatternRunCount = () => {
     });
 };
 
-/** The editor copies this cycle into its form once, so it is never served from an outdated cache. */
 export const useLastCustomCycle = () => {
     const { database } = useServices();
     return useQuery({
         queryKey: [QUERY_SCOPES.CALENDAR, 'lastCustomCycle'],
         queryFn: () => getLastCustomCycle(database),
-        gcTime: 0,
     });
 };

@@ -16,8 +16,6 @@ export const usePetitionDrafts = () => {
     return useQuery({
         queryKey: [QUERY_SCOPES.PETITION_DRAFTS, 'list'],
         queryFn: () => listPetitionDrafts(database),
-        // Without a cache, the list never opens with the rows that it had before a save.
-        gcTime: 0,
     });
 };
 
