@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { mapValues } from '../utils/collections';
+import { buildRecord, mapValues } from '../utils/collections';
 import { getMonth } from '../utils/dates';
 import { VALUE_GROUPS, findPeriod, getPeriodValues, isPeriodOutdated, listSources } from './datedValues';
 import {
@@ -16,8 +16,6 @@ export const FIRST_COEFFICIENT_MONTH = getMonth(VALUE_GROUPS.coefficients[0].per
 const coefficientSetsByMonth = new Map();
 
 const multiplyDecimals = (first, second) => Big(first).times(second).toFixed();
-
-const buildRecord = (keys, getValue) => Object.fromEntries(keys.map(key => [key, getValue(key)]));
 
 const buildLessonValues = ({ lessons }) => ({
     extraLessonRates: buildRecord(EDUCATION_LEVELS, level => ({

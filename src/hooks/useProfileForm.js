@@ -2,9 +2,10 @@ import { useSettings } from '../context/SettingsContext';
 import { useToday } from '../context/TodayContext';
 import { createDateRule, createTextRule } from '../domain/fieldRules';
 import { PROFILE_TEXT_FIELDS, getPayProfile } from '../domain/profile';
+import { buildRecord } from '../utils/collections';
 import { useForm } from './useForm';
 
-const TEXT_RULES = Object.fromEntries(PROFILE_TEXT_FIELDS.map(name => [name, createTextRule()]));
+const TEXT_RULES = buildRecord(PROFILE_TEXT_FIELDS, () => createTextRule());
 const CHOICE_FIELDS = [
     'educationLevel',
     'taxBracket',
@@ -25,8 +26,8 @@ export const useProfileForm = () => {
     const form = useForm({
         rules: { ...TEXT_RULES, serviceStartDate: createDateRule({ today }) },
         initialInputs: {
-            ...Object.fromEntries(PROFILE_TEXT_FIELDS.map(name => [name, settings[name] ?? ''])),
-            ...Object.fromEntries(CHOICE_FIELDS.map(name => [name, settings[name]])),
+            ...buildRecord(PROFILE_TEXT_FIELDS, name => settings[name] ?? ''),
+            ...buildRecord(CHOICE_FIELDS, name => settings[name]),
             serviceStartDate: settings.serviceStartDate,
         },
     });

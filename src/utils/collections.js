@@ -13,6 +13,8 @@ export const groupBy = (items, getKey) => {
     return groups;
 };
 
+export const buildRecord = (keys, getValue) => Object.fromEntries(keys.map(key => [key, getValue(key)]));
+
 export const mapValues = (object, mapValue) =>
     Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value, key)]));
 

@@ -24,6 +24,9 @@ export const toLocalDate = dateOrMonth => {
 export const toDateString = localDate =>
     `${padNumber(localDate.getFullYear(), 4)}-${padNumber(localDate.getMonth() + 1)}-${padNumber(localDate.getDate())}`;
 
+/** Returns the local date of an ISO 8601 timestamp. */
+export const getTimestampDate = timestamp => toDateString(new Date(timestamp));
+
 export const isValidDate = text =>
     /^\d{4}-\d{2}-\d{2}$/.test(text) && toDateString(toLocalDate(text)) === text;
 
@@ -63,6 +66,10 @@ export const getWeekStartDate = date => addDays(date, 1 - getWeekday(date));
 /** Lists the dates from startDate to endDate, both included. */
 export const listDates = (startDate, endDate) =>
     Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_, index) => addDays(startDate, index));
+
+/** True when two ranges, each { startDate, endDate } with both ends included, share a date. */
+export const areRangesOverlapping = (first, second) =>
+    first.startDate <= second.endDate && first.endDate >= second.startDate;
 
 export const toMinuteOfDay = time => Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3, 5));
 

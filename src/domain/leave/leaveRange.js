@@ -1,14 +1,11 @@
 // Validates and describes the date range of an annual leave.
 import { formatDateRange } from '../../utils/dateFormat';
-import { countDaysBetween, getYear, listDates } from '../../utils/dates';
+import { areRangesOverlapping, countDaysBetween, getYear, listDates } from '../../utils/dates';
 import { hasReligiousHolidayDates, isWorkingDay } from '../holidays';
 import { getNextWorkingDate, isChargedDate, listChargedDates } from './leaveDays';
 
 // Two years' entitlement with the disability days is 80 days, and holidays can lie between them.
 export const MAX_LEAVE_DAY_COUNT = 90;
-
-const findOverlappingLeave = ({ startDate, endDate }, leaves) =>
-    leaves.find(leave => leave.startDate <= endDate && leave.endDate >= startDate);
 
 /** Returns field errors keyed by field name, as readFields expects from `validate`. */
 export const validateLeaveRange = (range, { otherLeaves, serviceStartDate }) => {
@@ -22,7 +19,7 @@ export const validateLeaveRange = (range, { otherLeaves, serviceStartDate }) => 
     if (countDaysBetween(startDate, endDate) + 1 > MAX_LEAVE_DAY_COUNT) {
         return { endDate: { key: 'leave.errors.tooLong', maximum: MAX_LEAVE_DAY_COUNT } };
     }
-    const overlappingLeave = findOverlappingLeave(range, otherLeaves);
+    const overlappingLeave = otherLeaves.find(leave => areRangesOverlapping(leave, range));
     if (overlappingLeave) {
         const fieldName = overlappingLeave.startDate <= startDate ? 'startDate' : 'endDate';
         const rangeText = formatDateRange(overlappingLeave.startDate, overlappingLeave.endDate);

@@ -1,4 +1,10 @@
-import { addDays, addMonthsToDate, countDaysBetween, listDates } from '../../utils/dates';
+import {
+    addDays,
+    addMonthsToDate,
+    areRangesOverlapping,
+    countDaysBetween,
+    listDates,
+} from '../../utils/dates';
 import { findLeaveOnDate } from '../shifts/requiredHours';
 
 const MAX_RANGE_DAY_COUNT = 366;
@@ -47,9 +53,4 @@ export const listPlannedShifts = (plannedDays, keptEntries = []) => {
  * replaced entries of `run`, so it must be undone first. `runs` is ordered newest first.
  */
 export const findBlockingRun = (run, runs) =>
-    runs.find(
-        other =>
-            other.sequenceNumber > run.sequenceNumber &&
-            other.startDate <= run.endDate &&
-            other.endDate >= run.startDate,
-    );
+    runs.find(other => other.sequenceNumber > run.sequenceNumber && areRangesOverlapping(other, run));

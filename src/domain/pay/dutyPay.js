@@ -1,5 +1,6 @@
 // Duty and on-call pay: law 657 additional article 33 for the health groups, and the nearest rate for the others.
 import Big from 'big.js';
+import { buildRecord } from '../../utils/collections';
 import { isHealthTitleGroup } from '../profile';
 import { buildHourlyLine, sumHours, toPercent } from './arithmetic';
 import { DEDUCTION_RULES, buildBreakdown } from './breakdown';
@@ -8,7 +9,7 @@ import { DEDUCTION_RULES, buildBreakdown } from './breakdown';
 export const INCREASED_HOUR_FIELDS = ['nightHours', 'bayramDayHours', 'bayramNightHours'];
 export const DUTY_HOUR_FIELDS = ['dutyHours', 'onCallHours', ...INCREASED_HOUR_FIELDS, 'schoolDutyHours'];
 
-const ZERO_HOURS = Object.fromEntries(DUTY_HOUR_FIELDS.map(field => [field, 0]));
+const ZERO_HOURS = buildRecord(DUTY_HOUR_FIELDS, () => 0);
 
 const usesOvertimeRate = titleGroup => titleGroup === 'generalOvertime' || titleGroup === 'police';
 

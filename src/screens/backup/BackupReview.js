@@ -14,7 +14,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useImportBackup } from '../../hooks/backup/useImportBackup';
 import { formatDate } from '../../utils/dateFormat';
-import { toDateString } from '../../utils/dates';
+import { getTimestampDate } from '../../utils/dates';
 import { formatNumber } from '../../utils/numberFormat';
 
 const COUNTED_TABLE_ICONS = {
@@ -73,7 +73,7 @@ export const BackupReview = ({ backup, onPickAnother }) => {
                     leading={<IconBadge icon={PROFESSION_ICONS[profession]} />}
                     title={fullName ?? t(`professions.${profession}.name`)}
                     subtitle={t('backup.createdOn', {
-                        date: formatDate(toDateString(new Date(backup.createdAt))),
+                        date: formatDate(getTimestampDate(backup.createdAt)),
                     })}
                 />
             </ListSection>

@@ -9,7 +9,7 @@ import { useSettings } from '../../context/SettingsContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useExportBackup } from '../../hooks/backup/useExportBackup';
 import { formatDate } from '../../utils/dateFormat';
-import { toDateString } from '../../utils/dates';
+import { getTimestampDate } from '../../utils/dates';
 
 export const BackupSection = () => {
     const { t } = useTranslation();
@@ -34,7 +34,7 @@ export const BackupSection = () => {
                     subtitle={
                         lastBackupAt
                             ? t('backup.lastBackup', {
-                                  date: formatDate(toDateString(new Date(lastBackupAt))),
+                                  date: formatDate(getTimestampDate(lastBackupAt)),
                               })
                             : t('backup.noBackup')
                     }

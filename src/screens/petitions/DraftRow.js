@@ -5,7 +5,7 @@ import { getTemplate } from '../../domain/petitions/templates';
 import { translate } from '../../locales/i18n';
 import { spacing } from '../../theme/tokens';
 import { formatNumericDate } from '../../utils/dateFormat';
-import { toDateString } from '../../utils/dates';
+import { getTimestampDate } from '../../utils/dates';
 import { LockableRow } from './LockableRow';
 
 /** Returns the draft's first date with its label, which tells drafts of one template apart, or null. */
@@ -21,7 +21,7 @@ export const DraftRow = ({ draft, isLocked, onOpen, onDelete }) => {
     const details = [
         describeFirstDate(template, getDraftInputs(draft)),
         translate('petitions.drafts.updated', {
-            date: formatNumericDate(toDateString(new Date(draft.updatedAt))),
+            date: formatNumericDate(getTimestampDate(draft.updatedAt)),
         }),
     ];
     return (

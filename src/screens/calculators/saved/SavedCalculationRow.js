@@ -12,7 +12,7 @@ import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
 import { translate } from '../../../locales/i18n';
 import { createThemedStyles } from '../../../theme/theme';
 import { formatNumericDate } from '../../../utils/dateFormat';
-import { toDateString } from '../../../utils/dates';
+import { getTimestampDate } from '../../../utils/dates';
 import { formatResult } from '../calculatorFormat';
 
 const DELETE_PANEL_WIDTH = 112;
@@ -62,7 +62,7 @@ export const SavedCalculationRow = memo(({ row, isEditing, onDelete }) => {
     const contentProps = {
         leading: <IconBadge icon={TOOLS[type].icon} />,
         title,
-        subtitle: `${translate(`tools.${type}`)} · ${formatNumericDate(toDateString(new Date(row.createdAt)))}`,
+        subtitle: `${translate(`tools.${type}`)} · ${formatNumericDate(getTimestampDate(row.createdAt))}`,
         value: formatResult(JSON.parse(row.resultJson)),
     };
 
