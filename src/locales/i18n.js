@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import { memoize } from '../utils/memoize';
 import backup from './tr/backup.json';
 import calculators from './tr/calculators.json';
 import calendar from './tr/calendar.json';
@@ -45,11 +46,15 @@ i18n.init({
     resources: { tr: { translation } },
     initAsync: false,
     // There is one namespace and every key is a nested path, so lookups skip the searches for other forms.
+    keySeparator: '.',
     nsSeparator: false,
     ignoreJSONStructure: false,
     // React Native renders text as text, and the document builders escape their own output.
     interpolation: { escapeValue: false },
 });
 
-/** Translates outside React, and in list rows, where mounting a useTranslation hook for each row is slow. */
-export const translate = (key, parameters) => i18n.t(key, parameters);
+// The language never changes, so a text without parameters is looked up once.
+const translateKey = memoize(key => i18n.t(key));
+
+/** Translates outside React, and where useTranslation is too slow: in list rows and on each keystroke. */
+export const translate = (key, parameters) => (parameters ? i18n.t(key, parameters) : translateKey(key));

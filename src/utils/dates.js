@@ -15,11 +15,17 @@ export const MAX_DATE = '2100-12-31';
 
 const padNumber = (number, length = 2) => String(number).padStart(length, '0');
 
+export const getMonth = date => date.slice(0, 7);
+
+export const getYear = dateOrMonth => Number(dateOrMonth.slice(0, 4));
+
+export const getMonthNumber = dateOrMonth => Number(dateOrMonth.slice(5, 7));
+
+export const getDayOfMonth = date => Number(date.slice(8, 10));
+
 /** Converts a date or month string to a local Date at noon, which no DST transition moves to another day. */
-export const toLocalDate = dateOrMonth => {
-    const [year, month, day = 1] = dateOrMonth.split('-').map(Number);
-    return new Date(year, month - 1, day, 12);
-};
+export const toLocalDate = dateOrMonth =>
+    new Date(getYear(dateOrMonth), getMonthNumber(dateOrMonth) - 1, getDayOfMonth(dateOrMonth) || 1, 12);
 
 export const toDateString = localDate =>
     `${padNumber(localDate.getFullYear(), 4)}-${padNumber(localDate.getMonth() + 1)}-${padNumber(localDate.getDate())}`;
@@ -29,14 +35,6 @@ export const getTimestampDate = timestamp => toDateString(new Date(timestamp));
 
 export const isValidDate = text =>
     /^\d{4}-\d{2}-\d{2}$/.test(text) && toDateString(toLocalDate(text)) === text;
-
-export const getMonth = date => date.slice(0, 7);
-
-export const getYear = dateOrMonth => Number(dateOrMonth.slice(0, 4));
-
-export const getMonthNumber = dateOrMonth => Number(dateOrMonth.slice(5, 7));
-
-export const getDayOfMonth = date => Number(date.slice(8, 10));
 
 export const buildMonth = (year, monthNumber) => `${year}-${padNumber(monthNumber)}`;
 
