@@ -4,8 +4,11 @@
  */
 export const createSqlJsDatabase = (SQL, { bytes, onCommit } = {}) => {
     const connection = new SQL.Database(bytes);
-    // The file itself is in memory, so a journal file would only add the cost of the emulated file system.
-    const applyPragmas = () => connection.run('PRAGMA foreign_keys = ON; PRAGMA journal_mode = MEMORY');
+    // The file is in memory and has one connection, so a journal file and locks only add emulated file system calls.
+    const applyPragmas = () =>
+        connection.run(
+            'PRAGMA foreign_keys = ON; PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE',
+        );
     applyPragmas();
 
     const runStatement = (sql, parameters = []) => {
