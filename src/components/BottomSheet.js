@@ -16,44 +16,21 @@ const ANIMATION_DURATION_MS = 200;
 // onModalHide fires before UIKit has dismissed the modal, and iOS drops a modal that is presented in between.
 const DISMISS_DELAY_MS = Platform.select({ ios: 100, default: 0 });
 
-/**
- * A modal sheet. Its children mount when it opens and unmount after it has closed, when onClosed is called; open
- * a system dialog such as the share sheet from onClosed. isFlush removes the side padding, for rows.
- * To open a sheet over this one, render it among this one's children.
- */
-export const BottomSheet = ({ isVisible, title, subtitle, footer, isFlush, onClose, onClosed, children }) => {
+const SheetModal = ({ isVisible, title, subtitle, footer, isFlush, onClose, onClosed, children }) => {
     const { t } = useTranslation();
     const styles = useStyles();
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
-    const { hasSlot, releaseSlot } = useSheetSlot(isVisible);
     const [hasOpened, setHasOpened] = useState(false);
-
-    // KeyboardAvoidingView does not learn of a keyboard that was open before it mounted.
-    useEffect(() => {
-        if (isVisible) {
-            Keyboard.dismiss();
-        }
-    }, [isVisible]);
-
-    if (!hasSlot) {
-        return null;
-    }
 
     // While the sheet slides, it and its backdrop ignore touches. The second tap of a double tap could otherwise
     // press a button of the opening sheet, or repeat or cancel the action of the closing one.
     const isInteractive = isVisible && hasOpened;
 
-    const handleClosing = () => {
+    if (hasOpened && !isVisible) {
         setHasOpened(false);
-        Keyboard.dismiss();
-    };
-
-    const handleClosed = () => {
-        releaseSlot();
-        onClosed?.();
-    };
+    }
 
     return (
         <Modal
@@ -73,8 +50,8 @@ export const BottomSheet = ({ isVisible, title, subtitle, footer, isFlush, onClo
             onBackdropPress={() => isInteractive && onClose()}
             onBackButtonPress={() => isVisible && onClose()}
             onModalShow={() => setHasOpened(true)}
-            onModalWillHide={handleClosing}
-            onModalHide={() => setTimeout(handleClosed, DISMISS_DELAY_MS)}
+            onModalWillHide={Keyboard.dismiss}
+            onModalHide={() => setTimeout(onClosed, DISMISS_DELAY_MS)}
         >
             <KeyboardAvoidingView
                 behavior="padding"
@@ -120,6 +97,29 @@ export const BottomSheet = ({ isVisible, title, subtitle, footer, isFlush, onClo
             {isVisible && <ToastHost />}
         </Modal>
     );
+};
+
+/**
+ * A modal sheet with a `title`, `subtitle` and `footer`. Its children mount when it opens and unmount after it has
+ * closed, when onClosed is called. isFlush removes the side padding, for rows. To open a sheet over this one, render
+ * it among this one's children.
+ */
+export const BottomSheet = ({ isVisible, onClosed, ...modalProps }) => {
+    const { hasSlot, releaseSlot } = useSheetSlot(isVisible);
+
+    // KeyboardAvoidingView does not learn of a keyboard that was open before it mounted.
+    useEffect(() => {
+        if (isVisible) {
+            Keyboard.dismiss();
+        }
+    }, [isVisible]);
+
+    const handleClosed = () => {
+        releaseSlot();
+        onClosed?.();
+    };
+
+    return hasSlot && <SheetModal isVisible={isVisible} onClosed={handleClosed} {...modalProps} />;
 };
 
 const useStyles = createThemedStyles(colors => ({

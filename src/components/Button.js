@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
-import { createThemedStyles, useColors } from '../theme/theme';
+import { createThemedStyles } from '../theme/theme';
 import { radius, sizes, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 const CONTENT_COLORS = {
@@ -19,7 +19,6 @@ const CONTENT_COLORS = {
 export const Button = memo(
     ({ label, icon, variant = 'primary', isLoading, isDisabled, style, ...touchableProps }) => {
         const styles = useStyles();
-        const colors = useColors();
         const contentColor = CONTENT_COLORS[variant];
         return (
             <Touchable
@@ -29,7 +28,7 @@ export const Button = memo(
                 style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
                 {...touchableProps}
             >
-                {isLoading && <ActivityIndicator size={18} color={colors[contentColor]} aria-hidden />}
+                {isLoading && <Spinner color={contentColor} aria-hidden />}
                 {icon && !isLoading && <Icon name={icon} size={19} color={contentColor} />}
                 <AppText variant="bodyStrong" color={contentColor} isCentered style={styles.label}>
                     {label}

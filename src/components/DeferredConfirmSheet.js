@@ -1,23 +1,23 @@
-import { useRef } from 'react';
+import { useDeferredAction } from '../hooks/useDeferredAction';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /**
- * A ConfirmSheet for an action that leaves the screen or opens a system dialog, which iOS cannot do under a modal.
- * Either answer calls onClose; after a confirmation, onConfirmed follows once the sheet has closed.
+ * A ConfirmSheet for an action that leaves the screen or opens a system dialog. Either answer calls onClose; after a
+ * confirmation, onConfirmed follows once the sheet has closed.
  */
 export const DeferredConfirmSheet = ({ onClose, onConfirmed, ...sheetProps }) => {
-    const isConfirmed = useRef(false);
+    const { deferAction, runDeferredAction } = useDeferredAction();
 
-    const closeSheet = hasConfirmed => {
-        isConfirmed.current = hasConfirmed;
+    const handleConfirm = () => {
+        deferAction(onConfirmed);
         onClose();
     };
 
     return (
         <ConfirmSheet
-            onConfirm={() => closeSheet(true)}
-            onCancel={() => closeSheet(false)}
-            onClosed={() => isConfirmed.current && onConfirmed()}
+            onConfirm={handleConfirm}
+            onCancel={onClose}
+            onClosed={runDeferredAction}
             {...sheetProps}
         />
     );

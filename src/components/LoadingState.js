@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
+import { Spinner } from './Spinner';
 
 // Most local reads finish sooner, and a spinner that shows for one frame looks like a flicker.
 const SPINNER_DELAY_MS = 200;
@@ -19,7 +19,14 @@ export const LoadingState = ({ message }) => {
 
     return (
         <View style={styles.container}>
-            {isVisible && <ActivityIndicator size={28} aria-label={message ?? t('states.loading')} />}
+            {isVisible && (
+                <Spinner
+                    accessible
+                    role="progressbar"
+                    size="large"
+                    aria-label={message ?? t('states.loading')}
+                />
+            )}
             {isVisible && Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
         </View>
     );

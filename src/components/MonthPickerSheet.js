@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { translate } from '../locales/i18n';
 import { createThemedStyles } from '../theme/theme';
 import { radius, sizes, spacing } from '../theme/tokens';
 import { splitIntoChunks } from '../utils/collections';
@@ -12,16 +12,15 @@ import { Stepper } from './Stepper';
 import { Touchable } from './Touchable';
 
 const MonthGrid = ({ selectedMonth, onSelect }) => {
-    const { t } = useTranslation();
     const styles = useStyles();
     const [year, setYear] = useState(getYear(selectedMonth));
     const months = Array.from({ length: 12 }, (_, index) => buildMonth(year, index + 1));
 
     return (
-        <View role="radiogroup" aria-label={t('dates.selectMonth')} style={styles.grid}>
+        <View role="radiogroup" aria-label={translate('dates.selectMonth')} style={styles.grid}>
             <Stepper
-                previousLabel={t('dates.previousYear')}
-                nextLabel={t('dates.nextYear')}
+                previousLabel={translate('dates.previousYear')}
+                nextLabel={translate('dates.nextYear')}
                 onStep={step => setYear(year + step)}
             >
                 <AppText variant="title" isTabular>
@@ -51,13 +50,12 @@ const MonthGrid = ({ selectedMonth, onSelect }) => {
 };
 
 export const MonthPickerSheet = ({ month, onSelect, onClose, ...sheetProps }) => {
-    const { t } = useTranslation();
     const handleSelect = selectedMonth => {
         onClose();
         onSelect(selectedMonth);
     };
     return (
-        <BottomSheet title={t('dates.selectMonth')} onClose={onClose} {...sheetProps}>
+        <BottomSheet title={translate('dates.selectMonth')} onClose={onClose} {...sheetProps}>
             <MonthGrid selectedMonth={month} onSelect={handleSelect} />
         </BottomSheet>
     );

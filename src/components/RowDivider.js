@@ -1,8 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { View } from 'react-native';
+import { createThemedStyles } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 
-export const RowDivider = memo(() => <Divider bold style={styles.divider} />);
+export const RowDivider = memo(() => <View style={useStyles().divider} />);
 
-const styles = StyleSheet.create({ divider: { marginLeft: spacing.lg } });
+const useStyles = createThemedStyles(colors => ({
+    divider: { height: 1, marginLeft: spacing.lg, backgroundColor: colors.border },
+}));

@@ -1,8 +1,8 @@
-import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { FieldFrame } from './FieldFrame';
+import { withInputValue } from './inputValue';
 import { getNumberInputProps } from './numberKinds';
 import { TextBox } from './TextBox';
 
@@ -10,7 +10,7 @@ const INPUT_WIDTH = 116;
 const MONEY_INPUT_WIDTH = 156;
 
 /** A row of a ListSection with a number input beside its label. `kind` is a key of NUMBER_KINDS. */
-export const NumberRow = memo(({ kind, label, hint, error, scrollRequest, ...inputProps }) => {
+export const NumberRow = withInputValue(({ kind, label, hint, error, scrollRequest, ...inputProps }) => {
     const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
     const width = (kind === 'money' ? MONEY_INPUT_WIDTH : INPUT_WIDTH) * fontScale;
     return (

@@ -1,15 +1,16 @@
 import { useContext, useRef } from 'react';
-import { TextInput as NativeTextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { createThemedStyles } from '../../theme/theme';
 import { MAX_FONT_SCALE, fonts, radius, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { FocusedInputContext } from '../FormScrollView';
+import { ValueInput } from './inputValue';
 
-// Paper animates its floating label when the text becomes empty or not, also when there is no label.
+// Paper animates its floating label on focus and blur, also when there is no label.
 const WITHOUT_ANIMATION = { animation: { scale: 0 } };
 
-/** The bordered input inside TextField and NumberRow. `unit` follows the text. */
+/** A bordered input for a withInputValue component, which supplies its text. `unit` follows the text. */
 export const TextBox = ({
     label,
     unit,
@@ -39,7 +40,7 @@ export const TextBox = ({
     // Paper draws the outline and its focus and error states. Its own input style assumes a floating label.
     const renderInput = nativeProps => (
         <View ref={box} collapsable={false} style={styles.content}>
-            <NativeTextInput
+            <ValueInput
                 {...nativeProps}
                 style={[styles.input, isNumeric && styles.numeric, multiline && styles.multiline]}
             />
@@ -55,6 +56,8 @@ export const TextBox = ({
         <TextInput
             mode="outlined"
             dense
+            // Without a value, Paper would keep its own copy of the text in state.
+            value=""
             theme={WITHOUT_ANIMATION}
             aria-label={label}
             error={hasError}

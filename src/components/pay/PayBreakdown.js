@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { translate } from '../../locales/i18n';
 import { formatHours, formatMoney, formatPercent } from '../../utils/numberFormat';
 import { AmountGroup } from '../AmountGroup';
 import { AmountLine } from '../AmountLine';
@@ -10,11 +10,11 @@ const getLabelParameters = ({ hours, count, percent }) => ({
     quantity: count,
 });
 
-const getDetail = (t, { key, capKurus }) => {
+const getDetail = ({ key, capKurus }) => {
     if (key === 'lodging') {
-        return t('calculators.breakdown.lodgingCap', { cap: formatMoney(capKurus) });
+        return translate('calculators.breakdown.lodgingCap', { cap: formatMoney(capKurus) });
     }
-    return key === 'unpaidOnCallHours' ? t('calculators.breakdown.unpaidOnCallReason') : undefined;
+    return key === 'unpaidOnCallHours' ? translate('calculators.breakdown.unpaidOnCallReason') : undefined;
 };
 
 /**
@@ -22,12 +22,11 @@ const getDetail = (t, { key, capKurus }) => {
  * `totalLabel` replaces the label of the net amount. Other props go to the ListSection.
  */
 export const PayBreakdown = ({ pay, totalLabel, children, ...sectionProps }) => {
-    const { t } = useTranslation();
-    const getLabel = line => t(`calculators.lines.${line.key}`, getLabelParameters(line));
+    const getLabel = line => translate(`calculators.lines.${line.key}`, getLabelParameters(line));
     const hasEarnings = pay.earnings.length > 0;
 
     return (
-        <ListSection title={t('calculators.breakdown.title')} {...sectionProps}>
+        <ListSection title={translate('calculators.breakdown.title')} {...sectionProps}>
             {children}
             {hasEarnings && (
                 <AmountGroup>
@@ -35,7 +34,7 @@ export const PayBreakdown = ({ pay, totalLabel, children, ...sectionProps }) => 
                         <AmountLine
                             key={index}
                             label={getLabel(line)}
-                            detail={getDetail(t, line)}
+                            detail={getDetail(line)}
                             value={formatMoney(line.amountKurus)}
                         />
                     ))}
@@ -45,7 +44,7 @@ export const PayBreakdown = ({ pay, totalLabel, children, ...sectionProps }) => 
                 <AmountGroup>
                     <AmountLine
                         emphasis="strong"
-                        label={t('calculators.breakdown.gross')}
+                        label={translate('calculators.breakdown.gross')}
                         value={formatMoney(pay.grossKurus)}
                     />
                     {pay.deductions.map(line => (
@@ -60,7 +59,7 @@ export const PayBreakdown = ({ pay, totalLabel, children, ...sectionProps }) => 
             <AmountGroup>
                 <AmountLine
                     emphasis="total"
-                    label={totalLabel ?? t('calculators.estimatedNet')}
+                    label={totalLabel ?? translate('calculators.estimatedNet')}
                     value={formatMoney(pay.netKurus)}
                 />
             </AmountGroup>

@@ -1,11 +1,18 @@
+import { StyleSheet } from 'react-native';
 import { useIsDarkTheme } from '../../theme/theme';
+
+const buildThemeColors = (foreground, tint) => ({
+    foreground,
+    tint,
+    ...StyleSheet.create({ textStyle: { color: foreground }, tintStyle: { backgroundColor: tint } }),
+});
 
 // A type stores the light foreground as its colour. Each foreground has a contrast of 4.5 or more on its tint.
 const buildColor = (key, lightForeground, lightTint, darkForeground, darkTint) => ({
     key,
     value: lightForeground,
-    light: { foreground: lightForeground, tint: lightTint },
-    dark: { foreground: darkForeground, tint: darkTint },
+    light: buildThemeColors(lightForeground, lightTint),
+    dark: buildThemeColors(darkForeground, darkTint),
 });
 
 const GREY = buildColor('grey', '#475467', '#EAECF0', '#CECFD2', '#2A3140');
@@ -23,7 +30,7 @@ export const SHIFT_COLORS = [
     GREY,
 ];
 
-/** Returns getShiftColors(color), which gives the { foreground, tint } of a type's colour in the current theme. */
+/** Returns getShiftColors(color), which gives a type's { foreground, tint, textStyle, tintStyle } in the current theme. */
 export const useShiftColors = () => {
     const themeName = useIsDarkTheme() ? 'dark' : 'light';
     return color => (SHIFT_COLORS.find(({ value }) => value === color) ?? GREY)[themeName];

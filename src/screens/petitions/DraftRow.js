@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { getDraftInputs } from '../../domain/petitions/drafts';
@@ -16,7 +17,8 @@ const describeFirstDate = (template, inputs) => {
     return field ? `${field.label}: ${formatNumericDate(inputs[field.key])}` : null;
 };
 
-export const DraftRow = ({ draft, isLocked, onOpen, onDelete }) => {
+/** onOpen and onDelete receive the draft. */
+export const DraftRow = memo(({ draft, isLocked, onOpen, onDelete }) => {
     const template = getTemplate(draft.templateId);
     const details = [
         describeFirstDate(template, getDraftInputs(draft)),
@@ -33,7 +35,7 @@ export const DraftRow = ({ draft, isLocked, onOpen, onDelete }) => {
                     subtitle={details.filter(Boolean).join('\n')}
                     isLocked={isLocked}
                     trailingIcon={null}
-                    onPress={onOpen}
+                    onPress={() => onOpen(draft)}
                 />
             </View>
             <IconButton
@@ -41,11 +43,11 @@ export const DraftRow = ({ draft, isLocked, onOpen, onDelete }) => {
                 size={22}
                 color="textTertiary"
                 label={translate('petitions.drafts.delete', { title: template.shortTitle })}
-                onPress={onDelete}
+                onPress={() => onDelete(draft)}
             />
         </View>
     );
-};
+});
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },

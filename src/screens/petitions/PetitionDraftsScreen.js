@@ -15,6 +15,7 @@ import {
     useSavePetitionDraft,
 } from '../../hooks/petitions/usePetitionDrafts';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { spacing } from '../../theme/tokens';
 import { DraftRow } from './DraftRow';
 
@@ -26,16 +27,17 @@ export const PetitionDraftsScreen = ({ navigation }) => {
     const deleteDraft = useDeletePetitionDraft();
     const showToast = useShowToast();
 
-    const openDraft = draft =>
+    const openDraft = useStableCallback(draft =>
         runWithPremium(PREMIUM_FEATURES.PETITION_DRAFTS, () =>
             navigation.navigate(ROUTES.PETITION_FORM, {
                 templateId: draft.templateId,
                 values: getDraftInputs(draft),
                 draftId: draft.id,
             }),
-        );
+        ),
+    );
 
-    const deleteWithUndo = async draft => {
+    const deleteWithUndo = useStableCallback(async draft => {
         const { isSuccess } = await deleteDraft(draft.id);
         if (isSuccess) {
             showToast({
@@ -43,7 +45,7 @@ export const PetitionDraftsScreen = ({ navigation }) => {
                 action: { label: t('actions.undo'), onPress: () => saveDraft(draft) },
             });
         }
-    };
+    });
 
     const emptyState = (
         <EmptyState
@@ -72,8 +74,8 @@ export const PetitionDraftsScreen = ({ navigation }) => {
                     <DraftRow
                         draft={draft}
                         isLocked={!isPremium}
-                        onOpen={() => openDraft(draft)}
-                        onDelete={() => deleteWithUndo(draft)}
+                        onOpen={openDraft}
+                        onDelete={deleteWithUndo}
                     />
                 </ListItemFrame>
             )}

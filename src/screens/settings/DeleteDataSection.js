@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 import { DeferredConfirmSheet } from '../../components/DeferredConfirmSheet';
 import { InlineAlert } from '../../components/InlineAlert';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
+import { Spinner } from '../../components/Spinner';
 import { STORE_NAME } from '../../config/store';
 import { useDeleteAllData } from '../../hooks/settings/useDeleteAllData';
 
@@ -28,7 +28,7 @@ export const DeleteDataSection = () => {
                     color="danger"
                     title={t('settings.deleteAll.action')}
                     disabled={isDeleting}
-                    trailing={isDeleting && <ActivityIndicator size={18} aria-hidden />}
+                    trailing={isDeleting && <Spinner aria-hidden />}
                     trailingIcon={null}
                     onPress={() => setIsAsking(true)}
                 />

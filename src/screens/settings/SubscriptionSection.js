@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 import { ListRow } from '../../components/ListRow';
 import { ListSection } from '../../components/ListSection';
+import { Spinner } from '../../components/Spinner';
 import { Tag } from '../../components/Tag';
 import { usePremium } from '../../context/PremiumContext';
 import { useSettings } from '../../context/SettingsContext';
@@ -53,7 +53,7 @@ export const SubscriptionSection = () => {
                 icon="restore"
                 title={t('premium.restore')}
                 aria-busy={isRestoring}
-                trailing={isRestoring && <ActivityIndicator size={18} aria-hidden />}
+                trailing={isRestoring && <Spinner aria-hidden />}
                 trailingIcon={null}
                 onPress={restore}
             />

@@ -1,8 +1,9 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { FieldFrame } from '../../../components/form/FieldFrame';
+import { withInputValue } from '../../../components/form/inputValue';
 import { getNumberInputProps } from '../../../components/form/numberKinds';
 import { TextBox } from '../../../components/form/TextBox';
 import { Icon } from '../../../components/Icon';
@@ -11,48 +12,50 @@ import { Touchable } from '../../../components/Touchable';
 import { radius, sizes, spacing } from '../../../theme/tokens';
 import { KindSheet } from './KindSheet';
 
-const AmountInput = memo(({ id, kind, number, error, scrollRequest, onKindChange, ...inputProps }) => {
-    const { t } = useTranslation();
-    const [isChoosingKind, setIsChoosingKind] = useState(false);
-    const kindName = t(`salary.kinds.${kind}`);
+const AmountInput = withInputValue(
+    ({ id, kind, number, error, scrollRequest, onKindChange, ...inputProps }) => {
+        const { t } = useTranslation();
+        const [isChoosingKind, setIsChoosingKind] = useState(false);
+        const kindName = t(`salary.kinds.${kind}`);
 
-    const chooseKind = () => {
-        Keyboard.dismiss();
-        setIsChoosingKind(true);
-    };
+        const chooseKind = () => {
+            Keyboard.dismiss();
+            setIsChoosingKind(true);
+        };
 
-    return (
-        <FieldFrame error={error} scrollRequest={scrollRequest}>
-            <View style={styles.amountLine}>
-                <Touchable
-                    aria-label={t('salary.editor.itemKind', { number, kind: kindName })}
-                    style={styles.kind}
-                    onPress={chooseKind}
-                >
-                    <AppText variant="bodyMedium">{kindName}</AppText>
-                    <Icon name="chevron-down" size={18} color="textTertiary" />
-                </Touchable>
-                <TextBox
-                    isNumeric
-                    label={t('salary.editor.itemAmount', { number })}
-                    placeholder={t('salary.editor.amountPlaceholder')}
-                    hasError={Boolean(error)}
-                    style={styles.amount}
-                    {...getNumberInputProps('money')}
-                    {...inputProps}
+        return (
+            <FieldFrame error={error} scrollRequest={scrollRequest}>
+                <View style={styles.amountLine}>
+                    <Touchable
+                        aria-label={t('salary.editor.itemKind', { number, kind: kindName })}
+                        style={styles.kind}
+                        onPress={chooseKind}
+                    >
+                        <AppText variant="bodyMedium">{kindName}</AppText>
+                        <Icon name="chevron-down" size={18} color="textTertiary" />
+                    </Touchable>
+                    <TextBox
+                        isNumeric
+                        label={t('salary.editor.itemAmount', { number })}
+                        placeholder={t('salary.editor.amountPlaceholder')}
+                        hasError={Boolean(error)}
+                        style={styles.amount}
+                        {...getNumberInputProps('money')}
+                        {...inputProps}
+                    />
+                </View>
+                <KindSheet
+                    isVisible={isChoosingKind}
+                    value={kind}
+                    onSelect={selectedKind => onKindChange(id, selectedKind)}
+                    onClose={() => setIsChoosingKind(false)}
                 />
-            </View>
-            <KindSheet
-                isVisible={isChoosingKind}
-                value={kind}
-                onSelect={selectedKind => onKindChange(id, selectedKind)}
-                onClose={() => setIsChoosingKind(false)}
-            />
-        </FieldFrame>
-    );
-});
+            </FieldFrame>
+        );
+    },
+);
 
-const LabelInput = memo(({ id, number, error, scrollRequest, onRemove, ...inputProps }) => {
+const LabelInput = withInputValue(({ id, number, error, scrollRequest, onRemove, ...inputProps }) => {
     const { t } = useTranslation();
     return (
         <FieldFrame error={error} scrollRequest={scrollRequest}>

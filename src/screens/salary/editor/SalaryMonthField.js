@@ -6,6 +6,7 @@ import { PickerField } from '../../../components/form/PickerField';
 import { InlineAlert } from '../../../components/InlineAlert';
 import { MonthPickerSheet } from '../../../components/MonthPickerSheet';
 import { useShowToast } from '../../../context/ToastContext';
+import { useDeferredAction } from '../../../hooks/useDeferredAction';
 import { formatMonth } from '../../../utils/dateFormat';
 
 /**
@@ -18,35 +19,29 @@ export const SalaryMonthField = memo(({ month, storedMonth, otherRecords, hasEdi
     const showToast = useShowToast();
     const [openSheet, setOpenSheet] = useState(null);
     const [chosenRecord, setChosenRecord] = useState(null);
-    const [isOpeningConfirmed, setIsOpeningConfirmed] = useState(false);
+    const { deferAction, runDeferredAction } = useDeferredAction();
+
+    // Opening another record unmounts the sheets, so it waits until they have closed.
+    const openRecord = record => {
+        setOpenSheet(null);
+        deferAction(() => {
+            navigation.setParams({ monthId: record.id });
+            showToast({
+                message: t('salary.editor.existingTitle', { month: formatMonth(record.month) }),
+                tone: 'neutral',
+            });
+        });
+    };
 
     const selectMonth = selectedMonth => {
         const record = otherRecords.find(candidate => candidate.month === selectedMonth);
         if (!record) {
             onChange(selectedMonth);
-            return;
-        }
-        setChosenRecord(record);
-        if (hasEdits) {
+        } else if (hasEdits) {
+            setChosenRecord(record);
             setOpenSheet('confirm');
         } else {
-            setIsOpeningConfirmed(true);
-        }
-    };
-
-    const confirmOpening = () => {
-        setOpenSheet(null);
-        setIsOpeningConfirmed(true);
-    };
-
-    // Opening another record unmounts the sheets, so it waits until they have closed.
-    const openRecordIfConfirmed = () => {
-        if (isOpeningConfirmed) {
-            navigation.setParams({ monthId: chosenRecord.id });
-            showToast({
-                message: t('salary.editor.existingTitle', { month: formatMonth(chosenRecord.month) }),
-                tone: 'neutral',
-            });
+            openRecord(record);
         }
     };
 
@@ -71,7 +66,7 @@ export const SalaryMonthField = memo(({ month, storedMonth, otherRecords, hasEdi
                 month={month}
                 onSelect={selectMonth}
                 onClose={() => setOpenSheet(null)}
-                onClosed={openRecordIfConfirmed}
+                onClosed={runDeferredAction}
             />
             {chosenRecord && (
                 <ConfirmSheet
@@ -80,9 +75,9 @@ export const SalaryMonthField = memo(({ month, storedMonth, otherRecords, hasEdi
                     message={t('salary.editor.existingMessage')}
                     confirmLabel={t('salary.editor.openExisting')}
                     cancelLabel={t('discard.cancel')}
-                    onConfirm={confirmOpening}
+                    onConfirm={() => openRecord(chosenRecord)}
                     onCancel={() => setOpenSheet(null)}
-                    onClosed={openRecordIfConfirmed}
+                    onClosed={runDeferredAction}
                 />
             )}
         </>
