@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
 import { useShowToast } from '../context/ToastContext';
+import { translate } from '../locales/i18n';
 
 // Queries that no screen shows are removed, so a screen that opens later never starts from outdated data.
 const refreshQueries = (queryClient, scope) => {
@@ -15,7 +15,6 @@ const refreshQueries = (queryClient, scope) => {
  * caller keeps its form open.
  */
 export const useDatabaseMutation = (queryScopes, writeData) => {
-    const { t } = useTranslation();
     const services = useServices();
     const queryClient = useQueryClient();
     const showToast = useShowToast();
@@ -26,7 +25,7 @@ export const useDatabaseMutation = (queryScopes, writeData) => {
             await Promise.all(queryScopes.map(scope => refreshQueries(queryClient, scope)));
             return { isSuccess: true, result };
         } catch (error) {
-            showToast({ message: t('states.saveFailed'), tone: 'danger' });
+            showToast({ message: translate('states.saveFailed'), tone: 'danger' });
             return { isSuccess: false, error };
         }
     };

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { REQUIRED_ERROR_KEY, readFields } from '../domain/fieldRules';
+import { translate } from '../locales/i18n';
 
 /**
  * Holds a form's inputs as typed and reads them through field rules (see domain/fieldRules.js). List `rules` in
@@ -9,7 +9,6 @@ import { REQUIRED_ERROR_KEY, readFields } from '../domain/fieldRules';
  * Invalid input shows its error at once. An empty required field shows its error after a submit.
  */
 export const useForm = ({ rules, initialInputs, validate }) => {
-    const { t } = useTranslation();
     const [savedInputs, setSavedInputs] = useState(initialInputs);
     const [inputs, setInputs] = useState(savedInputs);
     const [failedSubmit, setFailedSubmit] = useState(null);
@@ -27,7 +26,7 @@ export const useForm = ({ rules, initialInputs, validate }) => {
     const getErrorMessage = name => {
         const error = errors[name];
         const isVisible = error && (failedSubmit || error.key !== REQUIRED_ERROR_KEY);
-        return isVisible ? t(error.key, error) : undefined;
+        return isVisible ? translate(error.key, error) : undefined;
     };
 
     return {

@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useShowToast } from '../../context/ToastContext';
 import { PREMIUM_FEATURES, getSavedCalculationLimit } from '../../domain/freeLimits';
+import { translate } from '../../locales/i18n';
+import { useDeferredAction } from '../useDeferredAction';
 import { usePremiumGate } from '../usePremiumGate';
 import { useReopenedCalculation } from './useCalculatorForm';
 import { useSavedCalculationCount, useStoreSavedCalculation } from './useSavedCalculations';
@@ -13,7 +14,6 @@ import { useSavedCalculationCount, useStoreSavedCalculation } from './useSavedCa
  * A title that the user left at its default follows `defaultTitle`, so it never names a stale month or rate.
  */
 export const useSaveCalculation = ({ type, inputs, result, defaultTitle, onSaved }) => {
-    const { t } = useTranslation();
     const { clock, createId } = useServices();
     const showToast = useShowToast();
     const { isPremium, runWithPremium } = usePremiumGate();
@@ -27,7 +27,7 @@ export const useSaveCalculation = ({ type, inputs, result, defaultTitle, onSaved
         },
     );
     const [sheet, setSheet] = useState({ isVisible: false, title: '' });
-    const isPaywallPending = useRef(false);
+    const { deferAction, runDeferredAction } = useDeferredAction();
     const limit = getSavedCalculationLimit(isPremium);
 
     const openSheet = title => setSheet({ isVisible: true, title });
@@ -57,20 +57,15 @@ export const useSaveCalculation = ({ type, inputs, result, defaultTitle, onSaved
         if (!isSuccess) {
             return;
         }
-        isPaywallPending.current = !isStored;
         setSheet({ isVisible: false, title });
         if (isStored) {
             setStoredCalculation({ id: row.id, title, hasDefaultTitle: title === defaultTitle });
-            showToast({ message: t(isNew ? 'savedCalculations.saved' : 'savedCalculations.updated') });
+            showToast({
+                message: translate(isNew ? 'savedCalculations.saved' : 'savedCalculations.updated'),
+            });
             onSaved();
-        }
-    };
-
-    // iOS cannot present the Paywall until the sheet has closed.
-    const handleClosed = () => {
-        if (isPaywallPending.current) {
-            isPaywallPending.current = false;
-            openSheetWithPremium(sheet.title);
+        } else {
+            deferAction(() => openSheetWithPremium(title));
         }
     };
 
@@ -82,7 +77,7 @@ export const useSaveCalculation = ({ type, inputs, result, defaultTitle, onSaved
             storedTitle: storedCalculation?.title,
             onSave: save,
             onClose: () => setSheet({ ...sheet, isVisible: false }),
-            onClosed: handleClosed,
+            onClosed: runDeferredAction,
         },
     };
 };

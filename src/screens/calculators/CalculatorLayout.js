@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -6,6 +5,7 @@ import { useShowToast } from '../../context/ToastContext';
 import { useReopenedCalculation } from '../../hooks/calculators/useCalculatorForm';
 import { useSaveCalculation } from '../../hooks/calculators/useSaveCalculation';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { translate } from '../../locales/i18n';
 import { formatResult } from './calculatorFormat';
 import { ResultBar } from './ResultBar';
 import { SaveCalculationSheet } from './SaveCalculationSheet';
@@ -27,7 +27,6 @@ export const CalculatorLayout = ({
     defaultTitle,
     children,
 }) => {
-    const { t } = useTranslation();
     const showToast = useShowToast();
     const isReopened = Boolean(useReopenedCalculation());
     const canSave = Boolean(result) && result.amountKurus !== 0;
@@ -36,7 +35,7 @@ export const CalculatorLayout = ({
         type,
         inputs,
         result,
-        defaultTitle: defaultTitle ?? t(`tools.${type}`),
+        defaultTitle: defaultTitle ?? translate(`tools.${type}`),
         onSaved: () => form.resetInputs(form.inputs),
     });
 
@@ -45,7 +44,10 @@ export const CalculatorLayout = ({
         form.submit(() =>
             canSave
                 ? requestSave()
-                : showToast({ message: noResultMessage ?? t('calculators.noResult'), tone: 'neutral' }),
+                : showToast({
+                      message: noResultMessage ?? translate('calculators.noResult'),
+                      tone: 'neutral',
+                  }),
         );
     });
 

@@ -1,13 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../../components/form/SwitchRow';
+import { translate } from '../../locales/i18n';
 
-export const ContractStaffRow = ({ form }) => {
-    const { t } = useTranslation();
-    return (
-        <SwitchRow
-            {...form.getFieldProps('isContractStaff')}
-            label={t('profileFields.isContractStaff')}
-            hint={t('profileFields.isContractStaffHint')}
-        />
-    );
-};
+export const ContractStaffRow = ({ form }) => (
+    <SwitchRow
+        {...form.getFieldProps('isContractStaff')}
+        label={translate('profileFields.isContractStaff')}
+        hint={translate('profileFields.isContractStaffHint')}
+    />
+);

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NumberRow } from '../../components/form/NumberRow';
 import { SwitchRow } from '../../components/form/SwitchRow';
 import { getCoefficientSet } from '../../domain/coefficients';
 import { INCREASED_HOUR_FIELDS } from '../../domain/pay/dutyPay';
 import { isHealthTitleGroup } from '../../domain/profile';
 import { useCollapsedFields } from '../../hooks/calculators/useCollapsedFields';
+import { translate } from '../../locales/i18n';
 import { ActionRow } from './ActionRow';
 import { formatHourRate } from './calculatorFormat';
 import { ContractStaffRow } from './ContractStaffRow';
@@ -14,7 +14,6 @@ import { MonthSection } from './MonthSection';
 const HEALTH_FIELDS = [...INCREASED_HOUR_FIELDS, 'isHighRiskUnit', 'isContractStaff'];
 
 export const DutyHoursSection = ({ form }) => {
-    const { t } = useTranslation();
     const { month, titleGroup } = form.inputs;
     const isHealthGroup = isHealthTitleGroup(titleGroup);
     // Only the calendar supplies school duty hours apart from duty hours.
@@ -32,7 +31,7 @@ export const DutyHoursSection = ({ form }) => {
     const schoolDutyNote =
         titleGroup === 'teacher' &&
         schoolDutyWeeklyHours > 0 &&
-        t('calculators.duty.schoolDutyNote', { weeklyHours: schoolDutyWeeklyHours });
+        translate('calculators.duty.schoolDutyNote', { weeklyHours: schoolDutyWeeklyHours });
 
     const formatRate = hourRate => hourRate && formatHourRate(hourRate);
     const renderHoursRow = (field, hint) => (
@@ -40,7 +39,7 @@ export const DutyHoursSection = ({ form }) => {
             key={field}
             {...form.getFieldProps(field)}
             kind="hours"
-            label={t(`calculators.duty.fields.${field}`)}
+            label={translate(`calculators.duty.fields.${field}`)}
             hint={hint}
         />
     );
@@ -48,27 +47,31 @@ export const DutyHoursSection = ({ form }) => {
     return (
         <MonthSection
             form={form}
-            title={t('calculators.duty.hoursTitle')}
-            note={hasHealthFields ? t('calculators.duty.increaseNote') : schoolDutyNote}
+            title={translate('calculators.duty.hoursTitle')}
+            note={hasHealthFields ? translate('calculators.duty.increaseNote') : schoolDutyNote}
         >
             {renderHoursRow('dutyHours', formatRate(dutyHourRates?.[titleGroup]))}
             {renderHoursRow(
                 'onCallHours',
-                isHealthGroup ? formatRate(onCallHourRates?.[titleGroup]) : t('calculators.duty.noOnCallPay'),
+                isHealthGroup
+                    ? formatRate(onCallHourRates?.[titleGroup])
+                    : translate('calculators.duty.noOnCallPay'),
             )}
             {hasSchoolDuty && renderHoursRow('schoolDutyHours', formatRate(dutyHourRates?.teacher))}
-            {increasedFields.map(field => renderHoursRow(field, t(`calculators.duty.hints.${field}`)))}
+            {increasedFields.map(field =>
+                renderHoursRow(field, translate(`calculators.duty.hints.${field}`)),
+            )}
             {hasHealthFields && (
                 <SwitchRow
                     {...form.getFieldProps('isHighRiskUnit')}
-                    label={t('profileFields.isHighRiskUnit')}
-                    hint={t('profileFields.isHighRiskUnitHint')}
+                    label={translate('profileFields.isHighRiskUnit')}
+                    hint={translate('profileFields.isHighRiskUnitHint')}
                 />
             )}
             {hasMoreFields && isExpanded && <ContractStaffRow form={form} />}
             {hasMoreFields && !isExpanded && (
                 <ActionRow
-                    label={t(isHealthGroup ? 'calculators.duty.moreHealth' : 'calculators.duty.more')}
+                    label={translate(isHealthGroup ? 'calculators.duty.moreHealth' : 'calculators.duty.more')}
                     onPress={expand}
                 />
             )}

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { TITLE_GROUP_OPTIONS } from '../../components/form/profileOptions';
 import { SelectField } from '../../components/form/SelectField';
 import { TaxBracketControl } from '../../components/form/TaxBracketControl';
@@ -10,6 +9,7 @@ import { getCoefficientSet } from '../../domain/coefficients';
 import { calculateDutyPay, isReferenceValue, listDutyValueGroups } from '../../domain/pay/dutyPay';
 import { getPayProfile, isHealthTitleGroup } from '../../domain/profile';
 import { useCalculatorForm } from '../../hooks/calculators/useCalculatorForm';
+import { translate } from '../../locales/i18n';
 import { getMonth } from '../../utils/dates';
 import { DutyHoursSection } from './DutyHoursSection';
 import { PayCalculatorLayout } from './PayCalculatorLayout';
@@ -19,7 +19,6 @@ const TOTAL_HOUR_FIELDS = ['dutyHours', 'onCallHours', 'schoolDutyHours'];
 
 /** The optional route params { month, hours } fill the form, as the calendar's summary does. */
 export const DutyScreen = ({ route }) => {
-    const { t } = useTranslation();
     const today = useToday();
     const form = useCalculatorForm({
         rules: DUTY_RULES,
@@ -42,18 +41,20 @@ export const DutyScreen = ({ route }) => {
             pay={pay}
             valueGroups={listDutyValueGroups(form.values ?? { titleGroup })}
             hourFields={TOTAL_HOUR_FIELDS}
-            resultLabel={isReferenceValue(titleGroup) ? t('calculators.referenceValue') : undefined}
-            footnote={t(hasIncomeTax ? 'calculators.notes.taxExemption' : 'calculators.notes.healthDuty')}
+            resultLabel={isReferenceValue(titleGroup) ? translate('calculators.referenceValue') : undefined}
+            footnote={translate(
+                hasIncomeTax ? 'calculators.notes.taxExemption' : 'calculators.notes.healthDuty',
+            )}
         >
             <SelectField
                 {...form.getFieldProps('titleGroup')}
-                label={t('profileFields.titleGroup')}
+                label={translate('profileFields.titleGroup')}
                 options={TITLE_GROUP_OPTIONS}
             />
             <DutyHoursSection form={form} />
             <SchoolDutyNotice month={month} pay={pay} />
             {isReferenceValue(titleGroup) && (
-                <InlineAlert tone="neutral" message={t('calculators.notes.police')} />
+                <InlineAlert tone="neutral" message={translate('calculators.notes.police')} />
             )}
             {hasIncomeTax && <TaxBracketControl {...form.getFieldProps('taxBracket')} month={month} />}
         </PayCalculatorLayout>

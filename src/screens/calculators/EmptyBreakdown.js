@@ -1,22 +1,21 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Section } from '../../components/Section';
 import { REQUIRED_ERROR_KEY } from '../../domain/fieldRules';
+import { translate } from '../../locales/i18n';
 import { spacing } from '../../theme/tokens';
 
 /** Takes the place of a breakdown: it points to the invalid field of `form`, or shows `message`. */
 export const EmptyBreakdown = ({ form, message }) => {
-    const { t } = useTranslation();
     const hasInvalidInput = Object.values(form.errors).some(error => error.key !== REQUIRED_ERROR_KEY);
     return (
-        <Section title={t('calculators.breakdown.title')}>
+        <Section title={translate('calculators.breakdown.title')}>
             <Card style={styles.card}>
                 <Icon name="receipt-text-outline" color="textTertiary" />
                 <AppText variant="secondary" color="textSecondary" style={styles.message}>
-                    {hasInvalidInput ? t('calculators.breakdown.invalid') : message}
+                    {hasInvalidInput ? translate('calculators.breakdown.invalid') : message}
                 </AppText>
             </Card>
         </Section>

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { NumberRow } from '../../components/form/NumberRow';
 import { EDUCATION_LEVEL_OPTIONS } from '../../components/form/profileOptions';
@@ -17,6 +16,7 @@ import {
 import { getPayProfile } from '../../domain/profile';
 import { useCalculatorForm } from '../../hooks/calculators/useCalculatorForm';
 import { useCollapsedFields } from '../../hooks/calculators/useCollapsedFields';
+import { translate } from '../../locales/i18n';
 import { getMonth } from '../../utils/dates';
 import { ActionRow } from './ActionRow';
 import { formatHourRate } from './calculatorFormat';
@@ -32,7 +32,6 @@ const COLLAPSED_FIELDS = [
 ];
 
 export const ExtraLessonScreen = () => {
-    const { t } = useTranslation();
     const form = useCalculatorForm({
         rules: EXTRA_LESSON_RULES,
         defaultInputs: buildExtraLessonInputs(getPayProfile(useSettings()), getMonth(useToday())),
@@ -50,33 +49,33 @@ export const ExtraLessonScreen = () => {
             pay={pay}
             valueGroups={LESSON_VALUE_GROUPS}
             hourFields={LESSON_HOUR_FIELDS}
-            footnote={t('calculators.notes.taxExemption')}
+            footnote={translate('calculators.notes.taxExemption')}
         >
             <MonthSection
                 form={form}
-                title={t('calculators.extraLesson.hoursTitle')}
-                note={isExpanded && t('calculators.extraLesson.eveningNote')}
+                title={translate('calculators.extraLesson.hoursTitle')}
+                note={isExpanded && translate('calculators.extraLesson.eveningNote')}
             >
                 {(isExpanded ? LESSON_HOUR_FIELDS : MAIN_FIELDS).map(field => (
                     <NumberRow
                         key={field}
                         {...form.getFieldProps(field)}
                         kind="hours"
-                        label={t(`calculators.extraLesson.fields.${field}`)}
+                        label={translate(`calculators.extraLesson.fields.${field}`)}
                         hint={hourRates && formatHourRate(hourRates[field])}
                     />
                 ))}
                 {isExpanded ? (
                     <ContractStaffRow form={form} />
                 ) : (
-                    <ActionRow label={t('calculators.extraLesson.more')} onPress={expand} />
+                    <ActionRow label={translate('calculators.extraLesson.more')} onPress={expand} />
                 )}
             </MonthSection>
             <SchoolDutyNotice month={month} pay={pay} />
-            <FieldFrame label={t('profileFields.educationLevel')}>
+            <FieldFrame label={translate('profileFields.educationLevel')}>
                 <SegmentedControl
                     {...form.getFieldProps('educationLevel')}
-                    label={t('profileFields.educationLevel')}
+                    label={translate('profileFields.educationLevel')}
                     options={EDUCATION_LEVEL_OPTIONS}
                 />
             </FieldFrame>

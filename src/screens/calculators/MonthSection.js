@@ -1,22 +1,21 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListSection } from '../../components/ListSection';
 import { MonthPickerSheet } from '../../components/MonthPickerSheet';
+import { translate } from '../../locales/i18n';
 import { formatMonth } from '../../utils/dateFormat';
 
 /** A ListSection whose header shows the `month` input of `form` and opens its picker. */
 export const MonthSection = ({ form, ...sectionProps }) => {
-    const { t } = useTranslation();
     const [isPickerVisible, setIsPickerVisible] = useState(false);
     const { value: month, onChange } = form.getFieldProps('month');
     const action = useMemo(
         () => ({
             label: formatMonth(month),
-            'aria-label': t('calculators.changeMonth', { month: formatMonth(month) }),
+            'aria-label': translate('calculators.changeMonth', { month: formatMonth(month) }),
             icon: 'chevron-down',
             onPress: () => setIsPickerVisible(true),
         }),
-        [month, t],
+        [month],
     );
     return (
         <>

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { InlineAlert } from '../../components/InlineAlert';
 import { ListSection } from '../../components/ListSection';
 import { OutdatedBanner } from '../../components/pay/OutdatedBanner';
@@ -9,6 +8,7 @@ import { getProfileChanges } from '../../domain/calculators/profileChanges';
 import { FIRST_COEFFICIENT_MONTH } from '../../domain/coefficients';
 import { sumHours } from '../../domain/pay/arithmetic';
 import { useReopenedCalculation } from '../../hooks/calculators/useCalculatorForm';
+import { translate } from '../../locales/i18n';
 import { formatMonth } from '../../utils/dateFormat';
 import { getYear } from '../../utils/dates';
 import { formatHours } from '../../utils/numberFormat';
@@ -30,12 +30,11 @@ export const PayCalculatorLayout = ({
     footnote,
     children,
 }) => {
-    const { t } = useTranslation();
     const { month } = form.inputs;
     const hasRates = month >= FIRST_COEFFICIENT_MONTH;
     const noRatesMessage = hasRates
         ? undefined
-        : t('calculators.noRates', { year: getYear(FIRST_COEFFICIENT_MONTH) });
+        : translate('calculators.noRates', { year: getYear(FIRST_COEFFICIENT_MONTH) });
     const totalHours = form.values ? sumHours(hourFields.map(field => form.values[field])) : 0;
     const hasBreakdown = pay?.earnings.length > 0;
     const profileChanges = getProfileChanges(form.inputs, useSettings());
@@ -46,10 +45,10 @@ export const PayCalculatorLayout = ({
             type={type}
             form={form}
             result={pay && { amountKurus: pay.netKurus }}
-            resultLabel={resultLabel ?? t('calculators.estimatedNet')}
+            resultLabel={resultLabel ?? translate('calculators.estimatedNet')}
             noResultMessage={noRatesMessage}
-            defaultTitle={t('calculators.defaultTitle', {
-                tool: t(`tools.${type}`),
+            defaultTitle={translate('calculators.defaultTitle', {
+                tool: translate(`tools.${type}`),
                 month: formatMonth(month),
             })}
         >
@@ -57,21 +56,24 @@ export const PayCalculatorLayout = ({
             {!hasRates && (
                 <InlineAlert
                     tone="neutral"
-                    title={totalHours > 0 && t('calculators.totalHours', { hours: formatHours(totalHours) })}
+                    title={
+                        totalHours > 0 &&
+                        translate('calculators.totalHours', { hours: formatHours(totalHours) })
+                    }
                     message={noRatesMessage}
                 />
             )}
             {children}
             {hasBreakdown && <PayBreakdown pay={pay} totalLabel={resultLabel} />}
             {hasRates && !hasBreakdown && (
-                <EmptyBreakdown form={form} message={t(`calculators.${type}.empty`)} />
+                <EmptyBreakdown form={form} message={translate(`calculators.${type}.empty`)} />
             )}
             {profileChanges && !isReopened && (
                 <ListSection>
                     <SaveToProfileRow
                         changes={profileChanges}
-                        title={t('calculators.saveToProfile')}
-                        subtitle={t('calculators.saveToProfileHint')}
+                        title={translate('calculators.saveToProfile')}
+                        subtitle={translate('calculators.saveToProfileHint')}
                     />
                 </ListSection>
             )}

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { translate } from '../../locales/i18n';
 import { spacing } from '../../theme/tokens';
 
 const NARROW_WINDOW_WIDTH = 360;
@@ -18,7 +18,6 @@ const getValueVariant = (value, isNarrow) => {
 
 /** The live result beside the Save button, which moves under a result that leaves it no room. */
 export const ResultBar = ({ label, value, onSave }) => {
-    const { t } = useTranslation();
     const { width, fontScale } = useWindowDimensions();
     const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
     const text = value ?? '—';
@@ -42,7 +41,7 @@ export const ResultBar = ({ label, value, onSave }) => {
             </View>
             <Button
                 icon={!isNarrow && 'bookmark-outline'}
-                label={t('actions.save')}
+                label={translate('actions.save')}
                 style={styles.button}
                 onPress={onSave}
             />

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -6,12 +5,12 @@ import { TextField } from '../../components/form/TextField';
 import { createTextRule } from '../../domain/fieldRules';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useForm } from '../../hooks/useForm';
+import { translate } from '../../locales/i18n';
 import { spacing } from '../../theme/tokens';
 
 const RULES = { title: createTextRule({ isRequired: true }) };
 
 const TitleForm = ({ initialTitle, storedTitle, onSave }) => {
-    const { t } = useTranslation();
     const form = useForm({ rules: RULES, initialInputs: { title: initialTitle } });
     const canUpdate = storedTitle !== undefined;
     const submit = useExclusiveAction(isNew => form.submit(({ title }) => onSave({ title, isNew })));
@@ -20,21 +19,23 @@ const TitleForm = ({ initialTitle, storedTitle, onSave }) => {
         <>
             <TextField
                 {...form.getFieldProps('title')}
-                label={t('savedCalculations.titleField')}
-                hint={canUpdate ? t('savedCalculations.updateHint', { title: storedTitle }) : undefined}
+                label={translate('savedCalculations.titleField')}
+                hint={
+                    canUpdate ? translate('savedCalculations.updateHint', { title: storedTitle }) : undefined
+                }
                 selectTextOnFocus
                 returnKeyType="done"
                 onSubmitEditing={() => submit(!canUpdate)}
             />
             <View style={styles.actions}>
                 <Button
-                    label={t(canUpdate ? 'savedCalculations.update' : 'actions.save')}
+                    label={translate(canUpdate ? 'savedCalculations.update' : 'actions.save')}
                     onPress={() => submit(!canUpdate)}
                 />
                 {canUpdate && (
                     <Button
                         variant="secondary"
-                        label={t('savedCalculations.saveAsNew')}
+                        label={translate('savedCalculations.saveAsNew')}
                         onPress={() => submit(true)}
                     />
                 )}
@@ -44,13 +45,10 @@ const TitleForm = ({ initialTitle, storedTitle, onSave }) => {
 };
 
 /** Asks for a title. With `storedTitle`, it offers to update that calculation or to add another. */
-export const SaveCalculationSheet = ({ initialTitle, storedTitle, onSave, ...sheetProps }) => {
-    const { t } = useTranslation();
-    return (
-        <BottomSheet title={t('savedCalculations.saveTitle')} {...sheetProps}>
-            <TitleForm initialTitle={initialTitle} storedTitle={storedTitle} onSave={onSave} />
-        </BottomSheet>
-    );
-};
+export const SaveCalculationSheet = ({ initialTitle, storedTitle, onSave, ...sheetProps }) => (
+    <BottomSheet title={translate('savedCalculations.saveTitle')} {...sheetProps}>
+        <TitleForm initialTitle={initialTitle} storedTitle={storedTitle} onSave={onSave} />
+    </BottomSheet>
+);
 
 const styles = StyleSheet.create({ actions: { gap: spacing.sm } });

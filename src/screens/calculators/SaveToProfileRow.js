@@ -1,18 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { useShowToast } from '../../context/ToastContext';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+import { translate } from '../../locales/i18n';
 
 /** A row that writes `changes`, taken from a calculator's inputs, to the Profile. */
 export const SaveToProfileRow = ({ changes, title, subtitle }) => {
-    const { t } = useTranslation();
     const updateSettings = useUpdateSettings();
     const showToast = useShowToast();
 
     const saveChanges = async () => {
         const { isSuccess } = await updateSettings(changes);
         if (isSuccess) {
-            showToast({ message: t('profile.saved') });
+            showToast({ message: translate('profile.saved') });
         }
     };
 

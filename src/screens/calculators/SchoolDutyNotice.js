@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { InlineAlert } from '../../components/InlineAlert';
 import { getCoefficientSet } from '../../domain/coefficients';
 import { getSchoolDutyHourLimit } from '../../domain/pay/extraLessonPay';
+import { translate } from '../../locales/i18n';
 
 /** Warns when the school duty line of `pay` has more hours than `month` can pay. */
 export const SchoolDutyNotice = ({ month, pay }) => {
-    const { t } = useTranslation();
     const line = pay?.earnings.find(({ key }) => key === 'schoolDutyHours');
     if (!line) {
         return null;
@@ -15,7 +14,7 @@ export const SchoolDutyNotice = ({ month, pay }) => {
     const weeklyHours = coefficientSet.schoolDutyWeeklyHours;
     return (
         line.hours > limit && (
-            <InlineAlert message={t('calculators.notes.schoolDutyLimit', { weeklyHours, limit })} />
+            <InlineAlert message={translate('calculators.notes.schoolDutyLimit', { weeklyHours, limit })} />
         )
     );
 };

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AmountGroup } from '../../components/AmountGroup';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { NumberRow } from '../../components/form/NumberRow';
@@ -51,7 +50,6 @@ const formatLodgingCaps = (allowanceGrade, coefficientSet) => {
 };
 
 export const TravelScreen = () => {
-    const { t } = useTranslation();
     const form = useCalculatorForm({
         rules: TRAVEL_RULES,
         validate: validateTravel,
@@ -63,50 +61,53 @@ export const TravelScreen = () => {
     const pay =
         coefficientSet && form.values && calculateTravelAllowance(toTravelInput(form.values), coefficientSet);
 
-    const getRowProps = field => ({ ...form.getFieldProps(field), label: t(`calculators.travel.${field}`) });
+    const getRowProps = field => ({
+        ...form.getFieldProps(field),
+        label: translate(`calculators.travel.${field}`),
+    });
 
     return (
         <PayCalculatorLayout type="travel" form={form} pay={pay} valueGroups={TRAVEL_VALUE_GROUPS}>
             <SelectField
                 {...form.getFieldProps('allowanceGrade')}
-                label={t('profileFields.allowanceGrade')}
+                label={translate('profileFields.allowanceGrade')}
                 options={ALLOWANCE_GRADE_OPTIONS}
             />
-            <MonthSection form={form} title={t('calculators.travel.dutyTitle')}>
+            <MonthSection form={form} title={translate('calculators.travel.dutyTitle')}>
                 <NumberRow
                     {...getRowProps('dayCount')}
                     kind="integer"
-                    unit={t('units.day')}
+                    unit={translate('units.day')}
                     hint={coefficientSet && formatDailyAllowance(allowanceGrade, coefficientSet)}
                 />
                 <NumberRow
                     {...getRowProps('transportCost')}
                     kind="money"
-                    hint={t('calculators.travel.transportHint')}
+                    hint={translate('calculators.travel.transportHint')}
                 />
                 {isExpanded ? (
                     <AmountGroup>
                         <FieldFrame
-                            label={t('calculators.travel.partDayThirds')}
-                            hint={t('calculators.travel.partDayHint')}
+                            label={translate('calculators.travel.partDayThirds')}
+                            hint={translate('calculators.travel.partDayHint')}
                         >
                             <SegmentedControl {...getRowProps('partDayThirds')} options={PART_DAY_OPTIONS} />
                         </FieldFrame>
                     </AmountGroup>
                 ) : (
-                    <ActionRow label={t('calculators.travel.more')} onPress={expand} />
+                    <ActionRow label={translate('calculators.travel.more')} onPress={expand} />
                 )}
             </MonthSection>
             <ListSection
-                title={t('calculators.travel.lodgingTitle')}
+                title={translate('calculators.travel.lodgingTitle')}
                 note={coefficientSet && formatLodgingCaps(allowanceGrade, coefficientSet)}
             >
-                <NumberRow {...getRowProps('nightCount')} kind="integer" unit={t('units.night')} />
+                <NumberRow {...getRowProps('nightCount')} kind="integer" unit={translate('units.night')} />
                 <NumberRow {...getRowProps('nightlyCost')} kind="money" />
             </ListSection>
             {pay?.personalLodgingKurus > 0 && (
                 <InlineAlert
-                    message={t('calculators.travel.personalCost', {
+                    message={translate('calculators.travel.personalCost', {
                         amount: formatMoney(pay.personalLodgingKurus),
                     })}
                 />

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AmountGroup } from '../../components/AmountGroup';
 import { AmountLine } from '../../components/AmountLine';
 import { SENIORITY_YEAR_COUNT } from '../../domain/leave/entitlement';
@@ -24,7 +23,6 @@ const describeSeniority = ({ isSenior, seniorityDate, completedYears }) => {
 
 /** The lines of the entitlement, as one row of a ListSection. */
 export const EntitlementBreakdown = ({ entitlement }) => {
-    const { t } = useTranslation();
     const { isFirstYear, completedYears, baseDayCount, disabilityDayCount, totalDayCount } = entitlement;
     const hasDisability = disabilityDayCount > 0;
 
@@ -35,22 +33,22 @@ export const EntitlementBreakdown = ({ entitlement }) => {
                 label={
                     isFirstYear
                         ? describeEntitlementStart(entitlement)
-                        : t('leave.entitlement.completedYears', { count: completedYears })
+                        : translate('leave.entitlement.completedYears', { count: completedYears })
                 }
                 detail={describeSeniority(entitlement)}
                 value={formatDayCount(baseDayCount)}
             />
             {hasDisability && (
                 <AmountLine
-                    label={t('leave.entitlement.disability')}
-                    detail={t('leave.entitlement.disabilityCaveat')}
+                    label={translate('leave.entitlement.disability')}
+                    detail={translate('leave.entitlement.disabilityCaveat')}
                     value={`+${formatDayCount(disabilityDayCount)}`}
                 />
             )}
             {hasDisability && (
                 <AmountLine
                     emphasis="strong"
-                    label={t('leave.entitlement.total')}
+                    label={translate('leave.entitlement.total')}
                     value={formatDayCount(totalDayCount)}
                 />
             )}

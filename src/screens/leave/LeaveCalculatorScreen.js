@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AmountGroup } from '../../components/AmountGroup';
 import { DateTimeField } from '../../components/form/DateTimeField';
 import { getNumberInputProps } from '../../components/form/numberKinds';
@@ -28,7 +27,6 @@ const describeProfileDate = profileDate =>
         : translate('leave.calculator.saveToProfileHint');
 
 export const LeaveCalculatorScreen = () => {
-    const { t } = useTranslation();
     const settings = useSettings();
     const { form, visibleInputs, entitlement } = useEntitlementForm();
     const { inputMode, serviceStartDate } = visibleInputs;
@@ -44,50 +42,50 @@ export const LeaveCalculatorScreen = () => {
             resultLabel={
                 entitlement?.isFirstYear
                     ? describeEntitlementStart(entitlement)
-                    : t('leave.entitlement.title')
+                    : translate('leave.entitlement.title')
             }
         >
             {settings.profession === 'teacher' && <TeacherNote />}
-            <ListSection title={t('leave.calculator.serviceLength')}>
+            <ListSection title={translate('leave.calculator.serviceLength')}>
                 <AmountGroup>
                     <SegmentedControl
                         {...form.getFieldProps('inputMode')}
-                        label={t('leave.calculator.serviceLength')}
+                        label={translate('leave.calculator.serviceLength')}
                         options={INPUT_MODE_OPTIONS}
                     />
                     {inputMode === 'startDate' ? (
                         <DateTimeField
                             {...form.getFieldProps('serviceStartDate')}
-                            label={t('profileFields.serviceStartDate')}
+                            label={translate('profileFields.serviceStartDate')}
                         />
                     ) : (
                         <TextField
                             {...getNumberInputProps('integer')}
                             {...form.getFieldProps('completedYears')}
-                            label={t('leave.calculator.completedYears')}
-                            unit={t('units.year')}
+                            label={translate('leave.calculator.completedYears')}
+                            unit={translate('units.year')}
                         />
                     )}
                 </AmountGroup>
                 {canSaveServiceStart && (
                     <SaveToProfileRow
                         changes={{ serviceStartDate }}
-                        title={t('leave.calculator.saveToProfile')}
+                        title={translate('leave.calculator.saveToProfile')}
                         subtitle={describeProfileDate(settings.serviceStartDate)}
                     />
                 )}
                 <SwitchRow
                     {...form.getFieldProps('hasDisability')}
-                    label={t('leave.calculator.disability')}
-                    hint={t('leave.calculator.disabilityHint')}
+                    label={translate('leave.calculator.disability')}
+                    hint={translate('leave.calculator.disabilityHint')}
                 />
                 {entitlement && <EntitlementBreakdown entitlement={entitlement} />}
             </ListSection>
             <LeavePlanner />
             <SourcesFootnote
-                basis={t('leave.calculator.footnote')}
+                basis={translate('leave.calculator.footnote')}
                 valueGroup="leave"
-                note={t('leave.calculator.note')}
+                note={translate('leave.calculator.note')}
             />
         </CalculatorLayout>
     );

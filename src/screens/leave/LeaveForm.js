@@ -36,7 +36,7 @@ export const LeaveForm = ({ records, leaveId, startDate }) => {
     useHeaderTitle(t(storedLeave ? 'leave.editor.editTitle' : 'leave.editor.newTitle'));
 
     const closeEditor = () => {
-        discardGuard.current.allowLeaving();
+        discardGuard.current?.allowLeaving();
         navigation.goBack();
     };
 

@@ -1,33 +1,32 @@
-import { useTranslation } from 'react-i18next';
 import { AmountGroup } from '../../../components/AmountGroup';
 import { AmountLine } from '../../../components/AmountLine';
 import { ListSection } from '../../../components/ListSection';
+import { translate } from '../../../locales/i18n';
 import { formatMinutes, formatMoney } from '../../../utils/numberFormat';
 
 /** `amountKurus` is null while the rate is missing or invalid. */
 export const OvertimeBreakdown = ({ summary, amountKurus }) => {
-    const { t } = useTranslation();
     const { totalMinutes, leaveDayCount, remainingMinutes } = summary;
     const detailKey = remainingMinutes > 0 ? 'leaveRemainder' : 'leaveDetail';
     return (
-        <ListSection title={t('calculators.breakdown.title')}>
+        <ListSection title={translate('calculators.breakdown.title')}>
             <AmountGroup>
                 <AmountLine
-                    label={t('calculators.overtime.totalDuration')}
+                    label={translate('calculators.overtime.totalDuration')}
                     value={formatMinutes(totalMinutes)}
                 />
                 <AmountLine
-                    label={t('calculators.overtime.leave')}
-                    detail={t(`calculators.overtime.${detailKey}`, {
+                    label={translate('calculators.overtime.leave')}
+                    detail={translate(`calculators.overtime.${detailKey}`, {
                         duration: formatMinutes(remainingMinutes),
                     })}
-                    value={t('units.dayCount', { count: leaveDayCount })}
+                    value={translate('units.dayCount', { count: leaveDayCount })}
                 />
             </AmountGroup>
             <AmountGroup>
                 <AmountLine
                     emphasis="total"
-                    label={t('calculators.overtime.result')}
+                    label={translate('calculators.overtime.result')}
                     value={amountKurus === null ? '—' : formatMoney(amountKurus)}
                 />
             </AmountGroup>

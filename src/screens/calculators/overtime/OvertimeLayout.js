@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { NumberRow } from '../../../components/form/NumberRow';
 import { ListSection } from '../../../components/ListSection';
 import { OutdatedBanner } from '../../../components/pay/OutdatedBanner';
@@ -8,6 +7,7 @@ import { getCoefficientSet } from '../../../domain/coefficients';
 import { toKurus } from '../../../domain/pay/arithmetic';
 import { calculateOvertimePay, summarizeOvertime } from '../../../domain/pay/overtime';
 import { useStableCallback } from '../../../hooks/useStableCallback';
+import { translate } from '../../../locales/i18n';
 import { formatMonth } from '../../../utils/dateFormat';
 import { getYear } from '../../../utils/dates';
 import { formatMoney, formatMoneyInput } from '../../../utils/numberFormat';
@@ -20,7 +20,6 @@ const VALUE_GROUPS = ['budget'];
 
 /** The rate, the breakdown and the result of a month's overtime. `monthRow` precedes the rate; `children` follow it. */
 export const OvertimeLayout = ({ form, rateProps, rateNote, month, entries, monthRow, notice, children }) => {
-    const { t } = useTranslation();
     const coefficientSet = getCoefficientSet(month);
     const presetKurus = coefficientSet && toKurus(coefficientSet.dutyHourRates.generalOvertime);
     const hourlyRateKurus = form.values?.hourlyRate;
@@ -35,10 +34,10 @@ export const OvertimeLayout = ({ form, rateProps, rateNote, month, entries, mont
             form={form}
             inputs={buildOvertimeSnapshot({ month, entries }, form.inputs.hourlyRate)}
             result={form.values && { amountKurus }}
-            resultLabel={t('calculators.overtime.result')}
-            noResultMessage={t('calculators.overtime.noResult')}
-            defaultTitle={t('calculators.defaultTitle', {
-                tool: t('tools.overtime'),
+            resultLabel={translate('calculators.overtime.result')}
+            noResultMessage={translate('calculators.overtime.noResult')}
+            defaultTitle={translate('calculators.defaultTitle', {
+                tool: translate('tools.overtime'),
                 month: formatMonth(month),
             })}
         >
@@ -46,11 +45,11 @@ export const OvertimeLayout = ({ form, rateProps, rateNote, month, entries, mont
             {isPresetInUse && <OutdatedBanner month={month} valueGroups={VALUE_GROUPS} />}
             <ListSection note={rateNote}>
                 {monthRow}
-                <NumberRow {...rateProps} kind="money" label={t('calculators.overtime.hourlyRate')} />
+                <NumberRow {...rateProps} kind="money" label={translate('calculators.overtime.hourlyRate')} />
                 {coefficientSet && !isPresetInUse && (
                     <ActionRow
                         icon="bank-outline"
-                        label={t('calculators.overtime.usePreset', {
+                        label={translate('calculators.overtime.usePreset', {
                             year: getYear(coefficientSet.periods.budget.periodStart),
                             rate: formatMoney(presetKurus),
                         })}
@@ -64,12 +63,16 @@ export const OvertimeLayout = ({ form, rateProps, rateNote, month, entries, mont
             ) : (
                 <EmptyBreakdown
                     form={form}
-                    message={t(
+                    message={translate(
                         form.values ? 'calculators.overtime.emptyWithRate' : 'calculators.overtime.empty',
                     )}
                 />
             )}
-            <PeriodFootnote month={month} valueGroups={VALUE_GROUPS} note={t('calculators.overtime.note')} />
+            <PeriodFootnote
+                month={month}
+                valueGroups={VALUE_GROUPS}
+                note={translate('calculators.overtime.note')}
+            />
         </CalculatorLayout>
     );
 };

@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListSection } from '../../../components/ListSection';
 import { MonthSelector } from '../../../components/MonthSelector';
 import { QueryContent } from '../../../components/QueryContent';
@@ -9,6 +8,7 @@ import { useOvertimeMonth } from '../../../hooks/calculators/useOvertime';
 import { useOvertimeRateForm } from '../../../hooks/calculators/useOvertimeRateForm';
 import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
 import { useStableCallback } from '../../../hooks/useStableCallback';
+import { translate } from '../../../locales/i18n';
 import { getMonth } from '../../../utils/dates';
 import { ActionRow } from '../ActionRow';
 import { OvertimeEntryRows } from './OvertimeEntryRows';
@@ -19,7 +19,6 @@ import { OvertimeLayout } from './OvertimeLayout';
 const FIRST_SCREEN_ROW_COUNT = 6;
 
 const MonthLog = ({ overtimeMonth, onChangeMonth }) => {
-    const { t } = useTranslation();
     const today = useToday();
     const { form, rateProps } = useOvertimeRateForm(overtimeMonth);
     // Each opening gets a new key, so the sheet's form starts from its entry.
@@ -40,13 +39,13 @@ const MonthLog = ({ overtimeMonth, onChangeMonth }) => {
             <OvertimeLayout
                 form={form}
                 rateProps={rateProps}
-                rateNote={entries.length > 0 && t('calculators.overtime.rateNote')}
+                rateNote={entries.length > 0 && translate('calculators.overtime.rateNote')}
                 month={month}
                 entries={entries}
                 monthRow={<MonthSelector month={month} onChange={onChangeMonth} />}
             >
-                <ListSection title={t('calculators.overtime.entriesTitle')}>
-                    <ActionRow label={t('calculators.overtime.addEntry')} onPress={addEntry} />
+                <ListSection title={translate('calculators.overtime.entriesTitle')}>
+                    <ActionRow label={translate('calculators.overtime.addEntry')} onPress={addEntry} />
                     {entries.length > 0 && (
                         <OvertimeEntryRows
                             entries={isFirstRender ? entries.slice(0, FIRST_SCREEN_ROW_COUNT) : entries}

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { InlineAlert } from '../../../components/InlineAlert';
 import { ListSection } from '../../../components/ListSection';
 import { ROUTES } from '../../../config/routes';
 import { OVERTIME_RULES } from '../../../domain/calculators/overtimeForm';
 import { useCalculatorForm } from '../../../hooks/calculators/useCalculatorForm';
+import { translate } from '../../../locales/i18n';
 import { formatMonth } from '../../../utils/dateFormat';
 import { OvertimeEntryRows } from './OvertimeEntryRows';
 import { OvertimeLayout } from './OvertimeLayout';
 
 /** A reopened overtime calculation. It neither follows nor changes the logged entries. */
 export const OvertimeSnapshot = () => {
-    const { t } = useTranslation();
     const navigation = useNavigation();
     const form = useCalculatorForm({ rules: OVERTIME_RULES });
     const { month, entries } = form.inputs;
@@ -19,8 +18,8 @@ export const OvertimeSnapshot = () => {
         <InlineAlert
             tone="accent"
             icon="bookmark-outline"
-            title={t('calculators.overtime.snapshotTitle', { month: formatMonth(month) })}
-            message={t('calculators.overtime.snapshotMessage')}
+            title={translate('calculators.overtime.snapshotTitle', { month: formatMonth(month) })}
+            message={translate('calculators.overtime.snapshotMessage')}
             onPress={() => navigation.push(ROUTES.OVERTIME_CALCULATOR, { month })}
         />
     );
@@ -33,7 +32,7 @@ export const OvertimeSnapshot = () => {
             entries={entries}
             notice={notice}
         >
-            <ListSection title={t('calculators.overtime.entriesTitle')}>
+            <ListSection title={translate('calculators.overtime.entriesTitle')}>
                 <OvertimeEntryRows entries={entries} />
             </ListSection>
         </OvertimeLayout>

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AmountGroup } from '../../../components/AmountGroup';
 import { AmountLine } from '../../../components/AmountLine';
 import { BottomSheet } from '../../../components/BottomSheet';
@@ -8,11 +7,11 @@ import { ListSection } from '../../../components/ListSection';
 import { INFLATION_RULES } from '../../../domain/calculators/raiseForm';
 import { calculateInflationDifference } from '../../../domain/pay/raise';
 import { useForm } from '../../../hooks/useForm';
+import { translate } from '../../../locales/i18n';
 import { formatMonth } from '../../../utils/dateFormat';
 import { formatNumber, formatPercent } from '../../../utils/numberFormat';
 
 const InflationForm = ({ previousRaise, onApply }) => {
-    const { t } = useTranslation();
     const previousRaiseText = previousRaise ? formatNumber(previousRaise.percent) : '';
     const form = useForm({
         rules: INFLATION_RULES,
@@ -24,18 +23,18 @@ const InflationForm = ({ previousRaise, onApply }) => {
     const getRowProps = field => ({
         ...form.getFieldProps(field),
         kind: 'percent',
-        label: t(`calculators.raise.cpi.${field}`),
+        label: translate(`calculators.raise.cpi.${field}`),
     });
 
     return (
         <>
             <ListSection>
-                <NumberRow {...getRowProps('cpiPercent')} hint={t('calculators.raise.cpi.cpiHint')} />
+                <NumberRow {...getRowProps('cpiPercent')} hint={translate('calculators.raise.cpi.cpiHint')} />
                 <NumberRow
                     {...getRowProps('previousRaisePercent')}
                     hint={
                         isPrefilled &&
-                        t('calculators.raise.cpi.previousRaiseHint', {
+                        translate('calculators.raise.cpi.previousRaiseHint', {
                             month: formatMonth(previousRaise.month),
                         })
                     }
@@ -43,13 +42,13 @@ const InflationForm = ({ previousRaise, onApply }) => {
                 <AmountGroup>
                     <AmountLine
                         emphasis="total"
-                        label={t('calculators.raise.inflationPercent')}
+                        label={translate('calculators.raise.inflationPercent')}
                         value={form.values ? formatPercent(difference) : '—'}
                     />
                 </AmountGroup>
             </ListSection>
             <Button
-                label={t('calculators.raise.cpi.apply')}
+                label={translate('calculators.raise.cpi.apply')}
                 onPress={() => form.submit(() => onApply(formatNumber(difference)))}
             />
         </>
@@ -58,7 +57,6 @@ const InflationForm = ({ previousRaise, onApply }) => {
 
 /** Derives the inflation difference from six-month CPI. onApply receives it as the text of a field. */
 export const InflationSheet = ({ isVisible, previousRaise, onApply, onClose }) => {
-    const { t } = useTranslation();
     const handleApply = text => {
         onApply(text);
         onClose();
@@ -66,8 +64,8 @@ export const InflationSheet = ({ isVisible, previousRaise, onApply, onClose }) =
     return (
         <BottomSheet
             isVisible={isVisible}
-            title={t('calculators.raise.cpi.title')}
-            subtitle={t('calculators.raise.cpi.subtitle')}
+            title={translate('calculators.raise.cpi.title')}
+            subtitle={translate('calculators.raise.cpi.subtitle')}
             onClose={onClose}
         >
             <InflationForm previousRaise={previousRaise} onApply={handleApply} />

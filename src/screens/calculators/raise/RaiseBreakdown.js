@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { AmountGroup } from '../../../components/AmountGroup';
 import { AmountLine } from '../../../components/AmountLine';
 import { ListSection } from '../../../components/ListSection';
+import { translate } from '../../../locales/i18n';
 import {
     formatMoney,
     formatMoneyChange,
@@ -9,47 +9,46 @@ import {
     formatPercentChange,
 } from '../../../utils/numberFormat';
 
-export const RaiseBreakdown = ({ input, raise }) => {
-    const { t } = useTranslation();
-    return (
-        <ListSection title={t('calculators.breakdown.title')}>
-            <AmountGroup>
+export const RaiseBreakdown = ({ input, raise }) => (
+    <ListSection title={translate('calculators.breakdown.title')}>
+        <AmountGroup>
+            <AmountLine
+                label={translate('calculators.raise.currentNet')}
+                value={formatMoney(input.currentNetKurus)}
+            />
+            <AmountLine
+                label={translate('calculators.raise.raiseLine', {
+                    percent: formatPercent(input.raisePercent),
+                })}
+                value={formatMoney(raise.raiseKurus)}
+            />
+            {input.inflationPercent > 0 && (
                 <AmountLine
-                    label={t('calculators.raise.currentNet')}
-                    value={formatMoney(input.currentNetKurus)}
+                    label={translate('calculators.raise.inflationLine', {
+                        percent: formatPercent(input.inflationPercent),
+                    })}
+                    value={formatMoney(raise.inflationKurus)}
                 />
-                <AmountLine
-                    label={t('calculators.raise.raiseLine', { percent: formatPercent(input.raisePercent) })}
-                    value={formatMoney(raise.raiseKurus)}
-                />
-                {input.inflationPercent > 0 && (
-                    <AmountLine
-                        label={t('calculators.raise.inflationLine', {
-                            percent: formatPercent(input.inflationPercent),
-                        })}
-                        value={formatMoney(raise.inflationKurus)}
-                    />
-                )}
-            </AmountGroup>
-            <AmountGroup>
-                <AmountLine
-                    emphasis="strong"
-                    label={t('calculators.raise.increase')}
-                    value={formatMoneyChange(raise.increaseKurus)}
-                    valueColor="success"
-                />
-                <AmountLine
-                    label={t('calculators.raise.combinedRate')}
-                    value={formatPercentChange(raise.combinedPercent)}
-                />
-            </AmountGroup>
-            <AmountGroup>
-                <AmountLine
-                    emphasis="total"
-                    label={t('calculators.raise.result')}
-                    value={formatMoney(raise.newNetKurus)}
-                />
-            </AmountGroup>
-        </ListSection>
-    );
-};
+            )}
+        </AmountGroup>
+        <AmountGroup>
+            <AmountLine
+                emphasis="strong"
+                label={translate('calculators.raise.increase')}
+                value={formatMoneyChange(raise.increaseKurus)}
+                valueColor="success"
+            />
+            <AmountLine
+                label={translate('calculators.raise.combinedRate')}
+                value={formatPercentChange(raise.combinedPercent)}
+            />
+        </AmountGroup>
+        <AmountGroup>
+            <AmountLine
+                emphasis="total"
+                label={translate('calculators.raise.result')}
+                value={formatMoney(raise.newNetKurus)}
+            />
+        </AmountGroup>
+    </ListSection>
+);

@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NumberRow } from '../../../components/form/NumberRow';
 import { ListSection } from '../../../components/ListSection';
 import { SourcesFootnote } from '../../../components/pay/SourcesFootnote';
@@ -8,6 +7,7 @@ import { RAISE_RULES, buildRaiseInputs } from '../../../domain/calculators/raise
 import { parsePercentInput } from '../../../domain/numberInput';
 import { AGREED_RAISES, calculateRaise, findPreviousAgreedRaise } from '../../../domain/pay/raise';
 import { useCalculatorForm } from '../../../hooks/calculators/useCalculatorForm';
+import { translate } from '../../../locales/i18n';
 import { formatMonth } from '../../../utils/dateFormat';
 import { getMonth, getYear } from '../../../utils/dates';
 import { formatPercent } from '../../../utils/numberFormat';
@@ -22,7 +22,6 @@ const PRESETS = AGREED_RAISES.slice(-4);
 const PRESET_YEARS = { firstYear: getYear(PRESETS[0].month), lastYear: getYear(PRESETS.at(-1).month) };
 
 export const RaiseCalculator = ({ latestSalary }) => {
-    const { t } = useTranslation();
     const today = useToday();
     const defaultInputs = buildRaiseInputs(latestSalary?.netKurus);
     const form = useCalculatorForm({ rules: RAISE_RULES, defaultInputs });
@@ -36,37 +35,40 @@ export const RaiseCalculator = ({ latestSalary }) => {
     const isPrefilled =
         defaultInputs.currentNet !== '' && form.inputs.currentNet === defaultInputs.currentNet;
 
-    const getRowProps = field => ({ ...form.getFieldProps(field), label: t(`calculators.raise.${field}`) });
+    const getRowProps = field => ({
+        ...form.getFieldProps(field),
+        label: translate(`calculators.raise.${field}`),
+    });
 
     return (
         <CalculatorLayout
             type="raise"
             form={form}
             result={raise && { amountKurus: raise.newNetKurus }}
-            resultLabel={t('calculators.raise.result')}
+            resultLabel={translate('calculators.raise.result')}
             defaultTitle={
                 raise &&
-                t('calculators.raise.defaultTitle', { percent: formatPercent(raise.combinedPercent) })
+                translate('calculators.raise.defaultTitle', { percent: formatPercent(raise.combinedPercent) })
             }
         >
-            <ListSection title={t('calculators.raise.inputsTitle')}>
+            <ListSection title={translate('calculators.raise.inputsTitle')}>
                 <NumberRow
                     {...getRowProps('currentNet')}
                     kind="money"
                     hint={
                         isPrefilled &&
-                        t('calculators.raise.fromSalary', { month: formatMonth(latestSalary.month) })
+                        translate('calculators.raise.fromSalary', { month: formatMonth(latestSalary.month) })
                     }
                 />
                 <NumberRow {...getRowProps('raisePercent')} kind="percent" />
                 <NumberRow
                     {...getRowProps('inflationPercent')}
                     kind="percent"
-                    hint={t('calculators.raise.inflationHint')}
+                    hint={translate('calculators.raise.inflationHint')}
                 />
                 <ActionRow
                     icon="calculator-variant-outline"
-                    label={t('calculators.raise.cpi.open')}
+                    label={translate('calculators.raise.cpi.open')}
                     onPress={openInflationSheet}
                 />
             </ListSection>
@@ -78,12 +80,12 @@ export const RaiseCalculator = ({ latestSalary }) => {
             {raise ? (
                 <RaiseBreakdown input={input} raise={raise} />
             ) : (
-                <EmptyBreakdown form={form} message={t('calculators.raise.empty')} />
+                <EmptyBreakdown form={form} message={translate('calculators.raise.empty')} />
             )}
             <SourcesFootnote
-                basis={t('calculators.raise.basis', PRESET_YEARS)}
+                basis={translate('calculators.raise.basis', PRESET_YEARS)}
                 valueGroup="raises"
-                note={t('calculators.raise.note')}
+                note={translate('calculators.raise.note')}
             />
             <InflationSheet
                 isVisible={isInflationSheetVisible}
