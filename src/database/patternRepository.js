@@ -6,6 +6,7 @@ import {
     listPlannedShifts,
     planPatternDays,
 } from '../domain/patterns/patternPlan';
+import { groupBy } from '../utils/collections';
 import { buildDeleteCommand } from './commands';
 import { listLeaves } from './leaveRepository';
 import { listShiftEntries } from './shiftRepository';
@@ -58,12 +59,19 @@ const buildReplaceCommands = (runId, { startDate, endDate }) => [
     { sql: 'DELETE FROM shift_entries WHERE date BETWEEN ? AND ?', parameters: [startDate, endDate] },
 ];
 
-// One statement inserts every entry. A full range binds 2,196 parameters; SQLite allows 32,766.
-const buildEntriesInsertCommand = (runId, entries) => ({
-    sql: `INSERT INTO shift_entries (${ENTRY_COLUMNS})
-        VALUES ${entries.map(() => '(?, ?, ?, ?, ?, NULL, ?)').join(', ')}`,
-    parameters: entries.flatMap(({ id, date, start, end, typeId }) => [id, date, start, end, typeId, runId]),
-});
+// One statement inserts all entries that share their times and type. Their ids and dates are one JSON parameter.
+const buildEntryInsertCommands = (runId, entries) => {
+    const groups = groupBy(entries, ({ start, end, typeId }) => `${start} ${end} ${typeId}`);
+    return [...groups.values()].map(group => {
+        const { start, end, typeId } = group[0];
+        const datesById = Object.fromEntries(group.map(({ id, date }) => [id, date]));
+        return {
+            sql: `INSERT INTO shift_entries (${ENTRY_COLUMNS})
+                SELECT key, value, ?, ?, ?, NULL, ? FROM json_each(?)`,
+            parameters: [start, end, typeId, runId, JSON.stringify(datesById)],
+        };
+    });
+};
 
 /**
  * Writes a run of `pattern`, { patternKey, cycle, startIndex, startDate, endDate }, in one transaction.
@@ -87,7 +95,7 @@ export const applyPattern = async ({ database, createId, clock }, pattern, confl
     await database.executeBatch([
         buildRunInsertCommand(runId, pattern, clock.now().toISOString()),
         ...(isReplacing ? buildReplaceCommands(runId, pattern) : []),
-        buildEntriesInsertCommand(runId, entries),
+        ...buildEntryInsertCommands(runId, entries),
     ]);
     return { runId, entryCount: entries.length };
 };

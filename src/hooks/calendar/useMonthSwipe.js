@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -17,21 +18,26 @@ export const useMonthSwipe = onSwipe => {
     const offset = useSharedValue(0);
     const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-    const gesture = usePanGesture({
-        activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-        failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-        onUpdate: ({ translationX }) => {
-            'worklet';
-            offset.set(translationX * DRAG_RATIO);
-        },
-        onDeactivate: ({ translationX, canceled }) => {
-            'worklet';
-            offset.set(withTiming(0, { duration: RETURN_DURATION_MS }));
-            if (!canceled && Math.abs(translationX) >= SWIPE_DISTANCE) {
-                scheduleOnRN(handleSwipe, translationX < 0 ? 1 : -1);
-            }
-        },
-    });
+    // A new object would reconfigure the native gesture handler on every render.
+    const gestureConfig = useMemo(
+        () => ({
+            activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+            failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+            onUpdate: ({ translationX }) => {
+                'worklet';
+                offset.set(translationX * DRAG_RATIO);
+            },
+            onDeactivate: ({ translationX, canceled }) => {
+                'worklet';
+                offset.set(withTiming(0, { duration: RETURN_DURATION_MS }));
+                if (!canceled && Math.abs(translationX) >= SWIPE_DISTANCE) {
+                    scheduleOnRN(handleSwipe, translationX < 0 ? 1 : -1);
+                }
+            },
+        }),
+        [offset, handleSwipe],
+    );
+    const gesture = usePanGesture(gestureConfig);
 
     return { gesture, dragStyle, isDragging: () => offset.get() !== 0 };
 };

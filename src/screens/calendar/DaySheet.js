@@ -14,12 +14,12 @@ import { formatHolidayName } from '../../utils/holidayFormat';
 import { ShiftEntryRow } from './ShiftEntryRow';
 
 /** Lists the leave and the entries of `date`. */
-export const DaySheet = ({ isVisible, date, shiftMonth, onClose }) => {
+export const DaySheet = ({ isVisible, date, records, onClose }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const holiday = getHoliday(date);
-    const leave = findLeaveOnDate(shiftMonth.leaves, date);
-    const entries = shiftMonth.entriesByDate[date] ?? [];
+    const leave = findLeaveOnDate(records.leaves, date);
+    const entries = records.entriesByDate[date] ?? [];
 
     const openScreen = (routeName, params) => {
         onClose();

@@ -39,7 +39,7 @@ export const ProfileScreen = ({ navigation }) => {
         const { isSuccess } = await updateSettings(values);
         if (isSuccess) {
             showToast({ message: t('profile.saved') });
-            discardGuard.current.allowLeaving();
+            discardGuard.current?.allowLeaving();
             navigation.goBack();
         }
     };

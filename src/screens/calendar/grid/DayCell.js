@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useShiftColors } from '../../../components/shifts/shiftColors';
@@ -5,15 +6,21 @@ import { getHoliday } from '../../../domain/holidays';
 import { getShiftMinutes } from '../../../domain/shifts/shiftTime';
 import { createThemedStyles } from '../../../theme/theme';
 import { fonts, radius } from '../../../theme/tokens';
-import { MINUTES_PER_HOUR, getDayOfMonth } from '../../../utils/dates';
-import { formatHoursInput } from '../../../utils/numberFormat';
-import { buildDayLabel, getDayCaption } from './dayText';
+import { getDayOfMonth } from '../../../utils/dates';
+import { buildDayLabel, formatEntryMark, getDayCaption } from './dayText';
 
 const MAX_MARK_COUNT = 2;
 const NO_ENTRIES = [];
 
-// The dot is a character, so that a mark is one text view; a month has up to 62 of them.
-const formatMark = entry => `• ${formatHoursInput(getShiftMinutes(entry) / MINUTES_PER_HOUR)}`;
+const EntryMark = memo(({ minutes, color }) => {
+    const styles = useStyles();
+    const getShiftColors = useShiftColors();
+    return (
+        <AppText variant="captionStrong" style={[styles.hours, getShiftColors(color).textStyle]}>
+            {formatEntryMark(minutes)}
+        </AppText>
+    );
+});
 
 // A plain Pressable, because Touchable would ignore a quick-add tap while the previous write is pending.
 export const DayCell = ({ date, entries = NO_ENTRIES, isToday, isOnLeave, onPress }) => {
@@ -23,7 +30,7 @@ export const DayCell = ({ date, entries = NO_ENTRIES, isToday, isOnLeave, onPres
     const caption = getDayCaption({ entries, holiday, isOnLeave });
     const shownEntries = entries.length > MAX_MARK_COUNT ? entries.slice(0, MAX_MARK_COUNT - 1) : entries;
     const hiddenEntryCount = entries.length - shownEntries.length;
-    const tintStyle = entries.length > 0 && { backgroundColor: getShiftColors(entries[0].type.color).tint };
+    const tintStyle = entries.length > 0 && getShiftColors(entries[0].type.color).tintStyle;
 
     return (
         <Pressable
@@ -37,14 +44,7 @@ export const DayCell = ({ date, entries = NO_ENTRIES, isToday, isOnLeave, onPres
                 {getDayOfMonth(date)}
             </AppText>
             {shownEntries.map((entry, index) => (
-                <AppText
-                    key={index}
-                    variant="captionStrong"
-                    numberOfLines={1}
-                    style={[styles.hours, { color: getShiftColors(entry.type.color).foreground }]}
-                >
-                    {formatMark(entry)}
-                </AppText>
+                <EntryMark key={index} minutes={getShiftMinutes(entry)} color={entry.type.color} />
             ))}
             {hiddenEntryCount > 0 && (
                 <AppText variant="captionStrong" color="textSecondary" style={styles.hours}>
@@ -81,6 +81,6 @@ const useStyles = createThemedStyles(colors => ({
         borderRadius: radius.md,
     },
     today: { fontFamily: fonts.bold },
-    hours: { maxWidth: '100%', lineHeight: 14 },
+    hours: { lineHeight: 14 },
     caption: { maxWidth: '100%', fontSize: 9.5, lineHeight: 12, letterSpacing: -0.35 },
 }));

@@ -19,12 +19,12 @@ import { MonthGrid } from './MonthGrid';
 // On a narrower screen the card spans the full width, so that a day stays 44 dp wide.
 const MIN_INSET_SCREEN_WIDTH = 356;
 
-export const MonthCard = memo(({ shiftMonth, hasEmptyHint, onChangeMonth, onPressDate }) => {
+export const MonthCard = memo(({ records, hasEmptyHint, onChangeMonth, onPressDate }) => {
     const { t } = useTranslation();
     const styles = useStyles();
     const currentMonth = getMonth(useToday());
     const isNarrow = useWindowDimensions().width < MIN_INSET_SCREEN_WIDTH;
-    const { month, entriesByDate, leaves } = shiftMonth;
+    const { month, entriesByDate, leaves } = records;
     const { gesture, dragStyle, isDragging } = useMonthSwipe(step => onChangeMonth(addMonths(month, step)));
     // Releasing a drag over a day is not a tap on it.
     const handlePressDate = useStableCallback(date => !isDragging() && onPressDate(date));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -9,6 +9,7 @@ import { CONFLICT_MODES, countRangeDays, listPlannedShifts } from '../../../doma
 import { sumShiftMinutes } from '../../../domain/shifts/shiftTime';
 import { useShiftLookup } from '../../../hooks/calendar/useShiftLookup';
 import { useApplyPattern } from '../../../hooks/patterns/usePatternMutations';
+import { useDeferredAction } from '../../../hooks/useDeferredAction';
 import { usePremiumGate } from '../../../hooks/usePremiumGate';
 import { spacing } from '../../../theme/tokens';
 import { formatMinutes } from '../../../utils/numberFormat';
@@ -21,22 +22,35 @@ export const ApplyPatternBar = ({ form, plannedDays, onApplied }) => {
     const { runWithPremium } = usePremiumGate();
     const applyPattern = useApplyPattern();
     const listShifts = useShiftLookup();
-    const [isApplying, setIsApplying] = useState(false);
-    const [isAsking, setIsAsking] = useState(false);
-    const [conflictingEntries, setConflictingEntries] = useState([]);
-    const shifts = listPlannedShifts(plannedDays);
+    // True from the start of a write unless it fails, so the button ignores taps while the screen closes.
+    const isSubmitted = useRef(false);
+    const [conflict, setConflict] = useState({ isVisible: false, entryCount: 0, shiftCountIfKept: 0 });
+    const { deferAction, runDeferredAction } = useDeferredAction();
+    const shifts = useMemo(() => listPlannedShifts(plannedDays), [plannedDays]);
+
+    const closeSheet = () => setConflict({ ...conflict, isVisible: false });
 
     const writePattern = async conflictMode => {
-        // isApplying stays true after a success, so the button ignores taps while the screen closes.
-        setIsApplying(true);
-        if (await applyPattern(form.pattern, conflictMode)) {
-            onApplied();
-        } else {
-            setIsApplying(false);
-        }
+        isSubmitted.current = true;
+        const isApplied = await applyPattern(form.pattern, conflictMode);
+        isSubmitted.current = isApplied;
+        return isApplied;
+    };
+
+    const leaveIfApplied = isApplied => isApplied && onApplied();
+
+    // The write runs while the sheet closes.
+    const resolveConflict = conflictMode => {
+        closeSheet();
+        const pendingWrite = writePattern(conflictMode);
+        deferAction(() => pendingWrite.then(leaveIfApplied));
+        return pendingWrite;
     };
 
     const applyOrAsk = async () => {
+        if (isSubmitted.current) {
+            return;
+        }
         if (shifts.length === 0) {
             showToast({ message: t('patterns.errors.noShiftInRange'), tone: 'danger' });
             return;
@@ -46,10 +60,10 @@ export const ApplyPatternBar = ({ form, plannedDays, onApplied }) => {
             return;
         }
         if (entries.length > 0) {
-            setConflictingEntries(entries);
-            setIsAsking(true);
+            const shiftCountIfKept = listPlannedShifts(plannedDays, entries).length;
+            setConflict({ isVisible: true, entryCount: entries.length, shiftCountIfKept });
         } else {
-            await writePattern(CONFLICT_MODES.KEEP);
+            leaveIfApplied(await writePattern(CONFLICT_MODES.KEEP));
         }
     };
 
@@ -70,16 +84,14 @@ export const ApplyPatternBar = ({ form, plannedDays, onApplied }) => {
             )}
             <Button
                 label={t('patterns.apply')}
-                isLoading={isApplying}
                 style={styles.button}
                 onPress={() => form.submit(() => runWithPremium(PREMIUM_FEATURES.SHIFT_PATTERNS, applyOrAsk))}
             />
             <ConflictSheet
-                isVisible={isAsking}
-                entryCount={conflictingEntries.length}
-                shiftCountIfKept={listPlannedShifts(plannedDays, conflictingEntries).length}
-                onClose={() => setIsAsking(false)}
-                onChoose={writePattern}
+                {...conflict}
+                onChoose={resolveConflict}
+                onCancel={closeSheet}
+                onClosed={runDeferredAction}
             />
         </View>
     );

@@ -25,7 +25,7 @@ export const PatternForm = ({ types, lastCustomCycle }) => {
     const isCustom = pattern.patternKey === CUSTOM_PATTERN_KEY;
 
     const showCalendar = () => {
-        discardGuard.current.allowLeaving();
+        discardGuard.current?.allowLeaving();
         showCalendarMonth(navigation, pattern.startDate);
     };
 

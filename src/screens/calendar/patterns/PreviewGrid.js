@@ -27,16 +27,12 @@ const DayCell = ({ day: { date, shift, isOnLeave }, types }) => {
 
     return (
         <View accessible role="img" aria-label={label.join(', ')} style={styles.column}>
-            <View style={[styles.cell, colors && { backgroundColor: colors.tint }]}>
+            <View style={[styles.cell, colors?.tintStyle]}>
                 <AppText variant="bodyMedium" color={shift ? 'text' : 'textTertiary'} isTabular>
                     {getDayOfMonth(date)}
                 </AppText>
                 {shift && (
-                    <AppText
-                        variant="captionStrong"
-                        isCentered
-                        style={[styles.detail, { color: colors.foreground }]}
-                    >
+                    <AppText variant="captionStrong" isCentered style={[styles.detail, colors.textStyle]}>
                         {formatCellTimes(shift)}
                     </AppText>
                 )}

@@ -5,6 +5,7 @@ import { BottomSheet } from '../../../components/BottomSheet';
 import { HeaderAction } from '../../../components/HeaderAction';
 import { ROUTES } from '../../../config/routes';
 import { PREMIUM_FEATURES } from '../../../domain/freeLimits';
+import { useDeferredAction } from '../../../hooks/useDeferredAction';
 import { usePremiumGate } from '../../../hooks/usePremiumGate';
 import { formatMonth } from '../../../utils/dateFormat';
 import { CalendarPdfOptions } from './CalendarPdfOptions';
@@ -15,18 +16,11 @@ export const CalendarPdfAction = memo(({ month }) => {
     const navigation = useNavigation();
     const { runWithPremium } = usePremiumGate();
     const [isOpen, setIsOpen] = useState(false);
-    const [pendingPdf, setPendingPdf] = useState(null);
+    const { deferAction, runDeferredAction } = useDeferredAction();
 
     const requestPreview = pdf => {
-        setPendingPdf(pdf);
+        deferAction(() => navigation.navigate(ROUTES.PDF_PREVIEW, pdf));
         setIsOpen(false);
-    };
-
-    const handleClosed = () => {
-        if (pendingPdf) {
-            setPendingPdf(null);
-            navigation.navigate(ROUTES.PDF_PREVIEW, pendingPdf);
-        }
     };
 
     return (
@@ -41,7 +35,7 @@ export const CalendarPdfAction = memo(({ month }) => {
                 title={t('calendarPdf.action')}
                 subtitle={formatMonth(month)}
                 onClose={() => setIsOpen(false)}
-                onClosed={handleClosed}
+                onClosed={runDeferredAction}
             >
                 <CalendarPdfOptions month={month} onPreview={requestPreview} />
             </BottomSheet>

@@ -1,8 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InlineAlert } from '../../../components/InlineAlert';
+import { useSettings } from '../../../context/SettingsContext';
 import { hasReligiousHolidayDates } from '../../../domain/holidays';
 import { isHealthTitleGroup } from '../../../domain/profile';
+import { summarizeRecords } from '../../../hooks/calendar/useShiftMonth';
 import { getYear } from '../../../utils/dates';
 import { HoursSection } from './HoursSection';
 import { PayEstimate } from './PayEstimate';
@@ -10,9 +12,11 @@ import { PayProfileSection } from './PayProfileSection';
 import { RotatingHoursSection } from './RotatingHoursSection';
 import { WorkScheduleQuestion } from './WorkScheduleQuestion';
 
-/** `summary` is the result of summarizeMonth. */
-export const MonthSummary = memo(({ month, summary }) => {
+/** `records` is the data of useMonthRecords. */
+export const MonthSummary = memo(({ records }) => {
     const { t } = useTranslation();
+    const summary = summarizeRecords(records, useSettings());
+    const { month } = records;
     const year = getYear(month);
     const { entryCount, onLeaveEntryCount, titleGroup, hasPayableHours, payable, missingPayReason } = summary;
 
