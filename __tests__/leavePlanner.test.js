@@ -4,7 +4,7 @@ import { openApp, openTab, pickDateTime, press, restartApp, waitForIdle } from '
 import { readRows } from './support/testDatabase';
 
 const RANGE = { startDate: '2027-01-25', endDate: '2027-02-05' };
-const STORED_LEAVE = { id: 'winter', ...RANGE };
+const STORED_LEAVE = { id: 'winter', ...RANGE, plannedInYear: null };
 const STORED_LEAVE_ROW = /25 Oca – 5 Şub 2027/;
 
 const buildDuty = date => ({ id: date, date, start: '08:00', end: '08:00', typeId: shiftTypes.duty24.id });
@@ -43,6 +43,26 @@ describe('planning', () => {
 
         expect(screen.getByRole('button', { name: STORED_LEAVE_ROW })).toBeOnTheScreen();
         expect(screen.getByText('8 gün')).toBeOnTheScreen();
+    });
+
+    test('still asks for the carryover after a leave is planned for next year', async () => {
+        await openPlanner({ today: '2026-12-10' });
+        await planLeave(RANGE);
+
+        await press('Kaydet');
+
+        expect(screen.getByText('Girilmedi')).toBeOnTheScreen();
+    });
+
+    test('carries the days of the planning year over New Year', async () => {
+        const services = await openPlanner({ today: '2026-12-10' });
+        await planLeave(RANGE);
+        await press('Kaydet');
+
+        services.clock.setNow('2027-01-10T09:00');
+        await restartApp(services);
+
+        expect(screen.getByText('28 gün kaldı')).toBeOnTheScreen();
     });
 
     test('names the error of a stored leave before the service start instead of opening its petition', async () => {
@@ -183,6 +203,17 @@ describe('a stored leave', () => {
         await press('Kaydet');
 
         expect(await readRows(database, 'leaves')).toEqual([{ ...STORED_LEAVE, endDate: '2027-01-29' }]);
+    });
+
+    test('keeps its planning year when it is edited after New Year', async () => {
+        const { database } = await openStoredLeave({ leaves: [{ ...STORED_LEAVE, plannedInYear: 2026 }] });
+        await pickDateTime('İznin son günü', '2027-01-29');
+
+        await press('Kaydet');
+
+        expect(await readRows(database, 'leaves')).toMatchObject([
+            { endDate: '2027-01-29', plannedInYear: 2026 },
+        ]);
     });
 
     test('is deleted', async () => {

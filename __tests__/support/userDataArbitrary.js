@@ -97,7 +97,7 @@ export const userDataArbitrary = fc.record({
             { valuesJson: text.map(reason => JSON.stringify({ reason })) },
             () => ({ templateId: 'excuseLeave', updatedAt: TIMESTAMP }),
         ),
-        leaves: buildRows('leave', {}, index => ({
+        leaves: buildRows('leave', { plannedInYear: fc.constantFrom(null, 2025) }, index => ({
             startDate: addDays('2026-03-02', 30 * index),
             endDate: addDays('2026-03-06', 30 * index),
         })),

@@ -12,7 +12,7 @@ export const listLeaves = async (database, startDate, endDate) => {
 
 /** Reads the leaves and carryovers of all years, because each year's balance depends on the year before. */
 export const getLeaveRecords = async database => {
-    const leaves = await database.execute('SELECT id, startDate, endDate FROM leaves ORDER BY endDate');
+    const leaves = await database.execute('SELECT * FROM leaves ORDER BY endDate');
     const carryovers = await database.execute('SELECT year, dayCount FROM leave_carryovers ORDER BY year');
     return { leaves: leaves.rows, carryovers: carryovers.rows };
 };
@@ -22,20 +22,19 @@ const buildCarryoverCommand = ({ year, dayCount }) =>
         ? { sql: 'DELETE FROM leave_carryovers WHERE year = ?', parameters: [year] }
         : buildUpsertCommand('leave_carryovers', { year, dayCount }, 'year');
 
-/** Inserts or updates a leave. The same batch deletes `removedShiftIds` and stores `carryover`, if given. */
+/** Inserts or updates a leave. The same batch deletes `removedShiftIds`. */
 export const saveLeave = async (
     database,
-    { id, startDate, endDate },
-    { removedShiftIds = [], carryover } = {},
+    { id, startDate, endDate, plannedInYear = null },
+    { removedShiftIds = [] } = {},
 ) => {
     const leavesInRange = await listLeaves(database, startDate, endDate);
     if (leavesInRange.some(leave => leave.id !== id)) {
         throw new Error(`The leave from ${startDate} to ${endDate} overlaps a stored leave`);
     }
     await database.executeBatch([
-        buildUpsertCommand('leaves', { id, startDate, endDate }),
         ...removedShiftIds.map(shiftId => buildDeleteCommand('shift_entries', shiftId)),
-        ...(carryover ? [buildCarryoverCommand(carryover)] : []),
+        buildUpsertCommand('leaves', { id, startDate, endDate, plannedInYear }),
     ]);
 };
 

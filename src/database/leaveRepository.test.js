@@ -3,7 +3,7 @@ import shiftTypes from '../data/shiftTypes.json';
 import { getLeaveRecords, listLeaves, saveCarryover, saveLeave } from './leaveRepository';
 import { saveShiftEntries } from './shiftRepository';
 
-const LEAVE = { id: 'winter', startDate: '2027-01-25', endDate: '2027-02-05' };
+const LEAVE = { id: 'winter', startDate: '2027-01-25', endDate: '2027-02-05', plannedInYear: 2026 };
 const SHIFT = { id: 'duty', date: '2027-01-26', start: '08:00', end: '08:00', typeId: shiftTypes.duty24.id };
 
 let database;
@@ -37,11 +37,9 @@ test('rejects a leave that overlaps another', async () => {
 
 test('keeps the shifts when a later command of the save fails', async () => {
     await saveShiftEntries(database, [SHIFT]);
-    const invalidCarryover = { year: 2027, dayCount: -1 };
+    const invalidLeave = { ...LEAVE, endDate: '2027-01-01' };
 
-    await expect(
-        saveLeave(database, LEAVE, { removedShiftIds: ['duty'], carryover: invalidCarryover }),
-    ).rejects.toThrow();
+    await expect(saveLeave(database, invalidLeave, { removedShiftIds: ['duty'] })).rejects.toThrow();
 
     expect(await readRows(database, 'shift_entries')).toHaveLength(1);
 });

@@ -9,7 +9,7 @@ export class NewerSchemaError extends Error {
 
 const buildVersionCommand = version => ({ sql: `PRAGMA user_version = ${version}` });
 
-/** Brings the schema to the newest version, one transaction per migration. A failure leaves the file as it was. */
+/** Brings the schema to the newest version, one transaction per migration. A failed migration changes nothing. */
 export const migrateDatabase = async (database, migrations = MIGRATIONS) => {
     const { rows } = await database.execute('PRAGMA user_version');
     const storedVersion = rows[0].user_version;

@@ -50,6 +50,9 @@ export const addMonths = (month, monthCount) => getMonth(addMonthsToDate(month, 
 export const countDaysBetween = (startDate, endDate) =>
     differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
 
+/** Counts the days of a range, both ends included. */
+export const countRangeDays = ({ startDate, endDate }) => countDaysBetween(startDate, endDate) + 1;
+
 export const getFirstDate = month => `${month}-01`;
 
 export const getLastDate = month => `${month}-${getDaysInMonth(toLocalDate(month))}`;
@@ -63,7 +66,7 @@ export const getWeekStartDate = date => addDays(date, 1 - getWeekday(date));
 
 /** Lists the dates from startDate to endDate, both included. */
 export const listDates = (startDate, endDate) =>
-    Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_, index) => addDays(startDate, index));
+    Array.from({ length: countRangeDays({ startDate, endDate }) }, (_, index) => addDays(startDate, index));
 
 /** True when two ranges, each { startDate, endDate } with both ends included, share a date. */
 export const areRangesOverlapping = (first, second) =>

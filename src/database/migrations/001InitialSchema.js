@@ -120,7 +120,7 @@ const STATEMENTS = [
 
 export const initialSchema = [
     ...STATEMENTS.map(sql => ({ sql })),
-    ...Object.values(shiftTypes).map((shiftType, sortIndex) =>
-        buildInsertCommand('shift_types', { ...shiftType, sortIndex }),
+    ...Object.values(shiftTypes).map(({ id, name, color, countsAs, defaultStart, defaultEnd }, sortIndex) =>
+        buildInsertCommand('shift_types', { id, name, color, countsAs, defaultStart, defaultEnd, sortIndex }),
     ),
 ];

@@ -2,13 +2,12 @@
 import * as v from 'valibot';
 import { toDateString } from '../../utils/dates';
 import { findInconsistentTable } from './backupConsistency';
-import { NATIONAL_ID_ISSUE, backupSchema } from './backupSchema';
+import { BACKUP_VERSION, NATIONAL_ID_ISSUE, backupSchema } from './backupSchema';
 
 export const MAX_BACKUP_MEGABYTES = 20;
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 const FORMAT_NAME = 'katsayi-backup';
-const FORMAT_VERSION = 1;
 
 /** `problem` names the cause and its message in the locale file. `tableName` and `rowIndex` locate it, if known. */
 export class BackupError extends Error {
@@ -29,7 +28,7 @@ export const buildBackupFileName = now => `katsayi-yedek-${toDateString(now)}.js
 export const buildBackupText = ({ settings, tables }, now) =>
     JSON.stringify({
         format: FORMAT_NAME,
-        version: FORMAT_VERSION,
+        version: BACKUP_VERSION,
         createdAt: now.toISOString(),
         settings,
         tables,
@@ -51,6 +50,16 @@ const parseJson = text => {
     }
 };
 
+// Version 2 adds plannedInYear to each leave. `json` is not validated yet, so a damaged table is left to the schema.
+const upgradeBackup = json => {
+    if (json.version !== 1) {
+        return json;
+    }
+    const rows = json.tables?.leaves;
+    const leaves = Array.isArray(rows) ? rows.map(row => ({ ...row, plannedInYear: null })) : rows;
+    return { ...json, version: 2, tables: { ...json.tables, leaves } };
+};
+
 const toBackupError = issue => {
     const [section, tableName, rowIndex] = issue.path.map(step => step.key);
     const location = section === 'tables' ? { tableName, rowIndex } : { tableName: section };
@@ -65,7 +74,7 @@ export const parseBackupText = text => {
     if (json?.format !== FORMAT_NAME) {
         throw new BackupError('foreign');
     }
-    if (json.version > FORMAT_VERSION) {
+    if (json.version > BACKUP_VERSION) {
         throw new BackupError('newerVersion');
     }
     // U+FFFD marks bytes that were not UTF-8; the letters that they stood for are lost.
@@ -73,7 +82,7 @@ export const parseBackupText = text => {
         throw new BackupError('encoding');
     }
 
-    const { success, output, issues } = v.safeParse(backupSchema, json, { abortEarly: true });
+    const { success, output, issues } = v.safeParse(backupSchema, upgradeBackup(json), { abortEarly: true });
     if (!success) {
         throw toBackupError(issues[0]);
     }

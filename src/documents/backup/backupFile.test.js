@@ -1,7 +1,7 @@
 import { readFixture } from '../../../__tests__/support/testDatabase';
 import { buildBackupText, parseBackupText } from './backupFile';
 
-const BACKUP_TEXT = readFixture('backup-v1.json');
+const BACKUP_TEXT = readFixture('backup-v2.json');
 
 const editBackup = editJson => {
     const json = JSON.parse(BACKUP_TEXT);
@@ -16,6 +16,12 @@ const expectRejection = (text, expectedError) =>
     expect(() => parseBackupText(text)).toThrow(expect.objectContaining(expectedError));
 
 test('reads a version 1 file whole', () => {
+    const text = readFixture('backup-v1.json');
+
+    expect(parseBackupText(text)).toMatchObject({ ...JSON.parse(text), version: 2 });
+});
+
+test('reads a version 2 file whole', () => {
     expect(parseBackupText(BACKUP_TEXT)).toEqual(JSON.parse(BACKUP_TEXT));
 });
 
@@ -38,7 +44,7 @@ test.each([
     ['a CSV file', 'Ay;Net\r\n2026-09;78400,00', 'foreign'],
     ['the JSON of another app', '{"version":1,"shifts":[]}', 'foreign'],
     ['JSON null', 'null', 'foreign'],
-    ['a newer version', editBackup(json => Object.assign(json, { version: 2 })), 'newerVersion'],
+    ['a newer version', editBackup(json => Object.assign(json, { version: 3 })), 'newerVersion'],
     ['letters lost to another encoding', editFirstRow('salary_items', { label: 'D\ufffdner' }), 'encoding'],
     ['text over 20 MB', BACKUP_TEXT.padEnd(21 * 1024 * 1024), 'tooLarge'],
 ])('names the problem of %s', (_description, text, problem) => {

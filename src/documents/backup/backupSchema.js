@@ -21,7 +21,9 @@ import { isValidSavedCalculation, listCalculationTexts } from '../../domain/save
 import { SHIFT_CATEGORIES } from '../../domain/shifts/shiftTypes';
 import { countSchema, dateSchema, monthSchema, timeSchema, timestampSchema } from '../../domain/valueSchemas';
 import { mapValues } from '../../utils/collections';
-import { MINUTES_PER_DAY, countDaysBetween } from '../../utils/dates';
+import { MINUTES_PER_DAY, countRangeDays } from '../../utils/dates';
+
+export const BACKUP_VERSION = 2;
 
 export const NATIONAL_ID_ISSUE = 'The text contains a national ID number';
 
@@ -52,6 +54,7 @@ const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 const flagSchema = v.picklist([0, 1]);
 const textSchema = buildTextSchema(MAX_TEXT_LENGTH);
 const noteSchema = v.nullable(buildTextSchema(MAX_LONG_TEXT_LENGTH));
+const yearSchema = buildIntegerSchema(1900, 2100);
 const kurusSchema = buildIntegerSchema(0, MAX_MONEY_KURUS);
 
 // JSON exactly as the app writes it. A repeated key could otherwise hide text from the national ID check.
@@ -156,14 +159,16 @@ const ROW_SCHEMAS = {
         rejectNationalId(listDraftTexts),
     ),
     leaves: v.pipe(
-        v.strictObject({ id: idSchema, startDate: dateSchema, endDate: dateSchema }),
-        v.check(
-            ({ startDate, endDate }) =>
-                startDate <= endDate && countDaysBetween(startDate, endDate) < MAX_LEAVE_DAY_COUNT,
-        ),
+        v.strictObject({
+            id: idSchema,
+            startDate: dateSchema,
+            endDate: dateSchema,
+            plannedInYear: v.nullable(yearSchema),
+        }),
+        v.check(leave => leave.startDate <= leave.endDate && countRangeDays(leave) <= MAX_LEAVE_DAY_COUNT),
     ),
     leave_carryovers: v.strictObject({
-        year: buildIntegerSchema(1900, 2100),
+        year: yearSchema,
         dayCount: buildIntegerSchema(0, MAX_CARRYOVER_DAY_COUNT),
     }),
 };
@@ -173,7 +178,7 @@ export const BACKUP_TABLE_NAMES = Object.keys(ROW_SCHEMAS);
 
 export const backupSchema = v.strictObject({
     format: v.string(),
-    version: v.literal(1),
+    version: v.literal(BACKUP_VERSION),
     createdAt: timestampSchema,
     settings: v.strictObject(settingsEntries),
     tables: v.strictObject(mapValues(ROW_SCHEMAS, rowSchema => v.array(rowSchema))),

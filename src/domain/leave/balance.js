@@ -57,17 +57,3 @@ export const previewLeaveCharges = (leave, records) => {
         excessDayCount: Math.max(countExcessDays(leaveCharges), addedExcessDayCount),
     };
 };
-
-/**
- * Returns the carryover to store with `leave`, or null. A leave in a later year draws on this year's remainder,
- * which can be derived after New Year only if this year has a record.
- */
-export const getOpeningCarryover = (leave, records) => {
-    const year = getYear(records.today);
-    const hasEnteredCarryover = records.carryovers.some(row => row.year <= year);
-    if (!records.serviceStartDate || hasEnteredCarryover || getYear(leave.startDate) <= year) {
-        return null;
-    }
-    const { carryover, charges } = buildLeaveLedger(records).get(year);
-    return charges.length > 0 ? null : { year, dayCount: carryover.dayCount };
-};

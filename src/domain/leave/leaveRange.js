@@ -1,6 +1,6 @@
 // Validates and describes the date range of an annual leave.
 import { formatDateRange } from '../../utils/dateFormat';
-import { areRangesOverlapping, countDaysBetween, getYear, listDates } from '../../utils/dates';
+import { areRangesOverlapping, countRangeDays, getYear, listDates } from '../../utils/dates';
 import { hasReligiousHolidayDates, isWorkingDay } from '../holidays';
 import { getNextWorkingDate, isChargedDate, listChargedDates } from './leaveDays';
 
@@ -16,7 +16,7 @@ export const validateLeaveRange = (range, { otherLeaves, serviceStartDate }) => 
     if (endDate < startDate) {
         return { endDate: { key: 'errors.endBeforeStart' } };
     }
-    if (countDaysBetween(startDate, endDate) + 1 > MAX_LEAVE_DAY_COUNT) {
+    if (countRangeDays(range) > MAX_LEAVE_DAY_COUNT) {
         return { endDate: { key: 'leave.errors.tooLong', maximum: MAX_LEAVE_DAY_COUNT } };
     }
     const overlappingLeave = otherLeaves.find(leave => areRangesOverlapping(leave, range));

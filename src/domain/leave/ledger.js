@@ -23,6 +23,15 @@ const chargeDays = (days, carryoverDayCount, entitlementSteps) =>
     });
 
 /**
+ * Returns `leave` with its plannedInYear. A leave that ends in a later year draws on this year's remainder,
+ * so the ledger must still derive that remainder after New Year.
+ */
+export const addPlanningYear = (leave, today) => {
+    const year = getYear(today);
+    return { ...leave, plannedInYear: leave.plannedInYear ?? (getYear(leave.endDate) > year ? year : null) };
+};
+
+/**
  * Returns a Map from year to { carryover, charges }, for the current year, the next and each year with a record.
  * `carryover` is { dayCount, source }: what the previous year left on 1 January, 'entered' by the user, 'derived'
  * from the recorded leaves, or 'unknown'. A charge is { leaveId, date, balanceYear, isExcess }.
@@ -31,11 +40,15 @@ export const buildLeaveLedger = ({ serviceStartDate, leaves, carryovers, today }
     const entitlementSteps = listEntitlementSteps(serviceStartDate);
     const daysByYear = groupBy(listLeaveDays(leaves), day => getYear(day.date));
     const enteredDayCounts = new Map(carryovers.map(({ year, dayCount }) => [year, dayCount]));
-    const years = [getYear(today), getYear(today) + 1, ...daysByYear.keys(), ...enteredDayCounts.keys()];
+    const planningYears = leaves.map(leave => leave.plannedInYear).filter(Boolean);
+    const trackedYears = [getYear(today), getYear(today) + 1, ...enteredDayCounts.keys(), ...planningYears];
+    const years = [...trackedYears, ...daysByYear.keys()];
 
-    // In a past year without records, no leave on file does not mean that none was taken.
-    const firstTrackedYear = Math.min(getYear(today), ...enteredDayCounts.keys());
-    const isTracked = year => year >= firstTrackedYear || daysByYear.has(year);
+    // An earlier year may have leaves that were never entered. The first days of a New Year leave do not show that
+    // its records are complete.
+    const firstTrackedYear = Math.min(...trackedYears);
+    const isTracked = year =>
+        year >= firstTrackedYear || leaves.some(leave => getYear(leave.endDate) === year);
 
     const ledger = new Map();
     let nextCarryover = { dayCount: 0, source: 'unknown' };

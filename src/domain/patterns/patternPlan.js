@@ -1,10 +1,4 @@
-import {
-    addDays,
-    addMonthsToDate,
-    areRangesOverlapping,
-    countDaysBetween,
-    listDates,
-} from '../../utils/dates';
+import { addDays, addMonthsToDate, areRangesOverlapping, countRangeDays, listDates } from '../../utils/dates';
 import { findLeaveOnDate } from '../shifts/requiredHours';
 
 const MAX_RANGE_DAY_COUNT = 366;
@@ -14,9 +8,6 @@ export const CONFLICT_MODES = { REPLACE: 'replace', KEEP: 'keep' };
 
 /** Returns the last date of a range of monthCount months: one month from 14 October ends on 13 November. */
 export const getRangeEndDate = (startDate, monthCount) => addDays(addMonthsToDate(startDate, monthCount), -1);
-
-/** Counts both ends. */
-export const countRangeDays = ({ startDate, endDate }) => countDaysBetween(startDate, endDate) + 1;
 
 /** Returns a field error (see fieldRules.js) for the end date, or null when the range is valid. */
 export const findRangeError = range => {

@@ -3,6 +3,7 @@ import { useServices } from '../../context/ServicesContext';
 import { createDateRule } from '../../domain/fieldRules';
 import { calculateLeaveBalance, previewLeaveCharges } from '../../domain/leave/balance';
 import { describeLeaveRange, validateLeaveRange } from '../../domain/leave/leaveRange';
+import { addPlanningYear } from '../../domain/leave/ledger';
 import { getYear } from '../../utils/dates';
 import { useForm } from '../useForm';
 
@@ -44,7 +45,8 @@ export const useLeaveForm = (records, { leaveId, startDate = null }) => {
             }),
     });
 
-    const plan = form.values && buildPlan({ id, ...form.values }, records);
+    const editedLeave = form.values && addPlanningYear({ ...storedLeave, id, ...form.values }, records.today);
+    const plan = editedLeave && buildPlan(editedLeave, records);
     const leaves = plan ? [...otherLeaves, plan.leave] : records.leaves;
     const isInCurrentYear = !plan || getYear(plan.leave.startDate) === getYear(records.today);
     const balance =

@@ -8,7 +8,6 @@ import { DateTimeField } from '../../components/form/DateTimeField';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { Section } from '../../components/Section';
 import { useShowToast } from '../../context/ToastContext';
-import { getOpeningCarryover } from '../../domain/leave/balance';
 import { buildLeavePetitionValues } from '../../domain/leave/leavePetition';
 import { MAX_LEAVE_DAY_COUNT } from '../../domain/leave/leaveRange';
 import { useShiftLookup } from '../../hooks/calendar/useShiftLookup';
@@ -43,8 +42,7 @@ export const LeaveForm = ({ records, leaveId, startDate }) => {
     const openLeavePetition = () => openPetition('annualLeave', buildLeavePetitionValues(plan));
 
     const savePlan = async ({ isPetitionRequested, removedShiftIds }) => {
-        const carryover = getOpeningCarryover(plan.leave, records);
-        const { isSuccess } = await saveLeave(plan.leave, { removedShiftIds, carryover });
+        const { isSuccess } = await saveLeave(plan.leave, { removedShiftIds });
         if (isSuccess) {
             showToast({ message: t('leave.editor.saved') });
             closeEditor();

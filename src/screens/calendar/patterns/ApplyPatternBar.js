@@ -5,13 +5,14 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { useShowToast } from '../../../context/ToastContext';
 import { PREMIUM_FEATURES } from '../../../domain/freeLimits';
-import { CONFLICT_MODES, countRangeDays, listPlannedShifts } from '../../../domain/patterns/patternPlan';
+import { CONFLICT_MODES, listPlannedShifts } from '../../../domain/patterns/patternPlan';
 import { sumShiftMinutes } from '../../../domain/shifts/shiftTime';
 import { useShiftLookup } from '../../../hooks/calendar/useShiftLookup';
 import { useApplyPattern } from '../../../hooks/patterns/usePatternMutations';
 import { useDeferredAction } from '../../../hooks/useDeferredAction';
 import { usePremiumGate } from '../../../hooks/usePremiumGate';
 import { spacing } from '../../../theme/tokens';
+import { countRangeDays } from '../../../utils/dates';
 import { formatMinutes } from '../../../utils/numberFormat';
 import { ConflictSheet } from './ConflictSheet';
 
