@@ -67,6 +67,10 @@ test('adds the consent and signature of the colleague to a duty swap', () => {
     );
 });
 
+test.each(['ışıl ipek çelik', 'IŞIL İPEK ÇELİK'])('signs %j with only the surname in capitals', fullName => {
+    expect(buildText('sickLeave', { fullName })).toContain('Işıl İpek ÇELİK');
+});
+
 test('prints money in Turkish format', () => {
     expect(buildText('travelAllowanceClaim', { claimAmount: '₺12450.5' })).toContain(
         ' 12.450,50 TL tutarındaki',

@@ -1,6 +1,7 @@
 import { translate } from '../../locales/i18n';
 import { mapValues } from '../../utils/collections';
-import { formatFieldValue, listAttachments } from './fields';
+import { listAttachments } from './attachments';
+import { formatFieldValue } from './fields';
 import { fillLine, fillLines } from './placeholders';
 
 const DOTTED_LINE = '...................';

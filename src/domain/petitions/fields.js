@@ -2,7 +2,7 @@
 import { formatNumericDate } from '../../utils/dateFormat';
 import { isValidDate } from '../../utils/dates';
 import { formatAmount, formatHoursInput } from '../../utils/numberFormat';
-import { toTurkishUpperCase } from '../../utils/turkishText';
+import { toTurkishLowerCase, toTurkishUpperCase } from '../../utils/turkishText';
 import {
     MAX_LONG_TEXT_LENGTH,
     MAX_TEXT_LENGTH,
@@ -15,7 +15,6 @@ import {
 
 // The limit of a count or of hours for which the template sets no `maximum`.
 const DEFAULT_MAXIMUM = 999;
-const LIST_MARKER = /^(\d{1,2}[.)-]|[-•*])\s+/;
 
 const createNumberRule = ({ required, format, maximum = DEFAULT_MAXIMUM }) => {
     const options = { isRequired: required, emptyValue: null };
@@ -51,17 +50,24 @@ export const canHoldInput = (field, input) => {
     return field.type !== 'date' || isValidDate(input);
 };
 
-/** 'şükrü iğdeli' gives 'Şükrü İĞDELİ'. */
+const UPPERCASE_WORD = /^[A-ZÇĞİÖŞÜÂÎÛ]+$/;
+
+// Mixed case and initials, as in 'M.Ali', stay as typed.
+const formatGivenName = word =>
+    toTurkishUpperCase(word[0]) +
+    (UPPERCASE_WORD.test(word) ? toTurkishLowerCase(word.slice(1)) : word.slice(1));
+
+/** 'şükrü iğdeli' and 'ŞÜKRÜ İĞDELİ' give 'Şükrü İĞDELİ'. */
 const formatPersonName = name =>
     name
         .split(/\s+/)
         .map((word, index, words) => {
             const isSurname = index > 0 && index === words.length - 1;
-            return isSurname ? toTurkishUpperCase(word) : toTurkishUpperCase(word[0]) + word.slice(1);
+            return isSurname ? toTurkishUpperCase(word) : formatGivenName(word);
         })
         .join(' ');
 
-const splitLines = text =>
+export const splitLines = text =>
     text
         .split('\n')
         .map(line => line.trim())
@@ -86,6 +92,3 @@ export const formatFieldValue = (field, value) => {
     const formatValue = FORMATTERS[field.format] ?? String;
     return splitLines(formatValue(value)).join('\n');
 };
-
-/** Returns one attachment per line, without any number or bullet that the user typed before it. */
-export const listAttachments = text => splitLines(text).map(line => line.replace(LIST_MARKER, ''));

@@ -2,7 +2,7 @@ import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Icon } from '../../components/Icon';
 import { useSettings } from '../../context/SettingsContext';
-import { listAttachments } from '../../domain/petitions/fields';
+import { listAttachments } from '../../domain/petitions/attachments';
 import { translate } from '../../locales/i18n';
 
 /** Returns the shortcuts that apply to the field's current text, each { label, icon, nextInput }. */
