@@ -61,6 +61,10 @@ test('numbers several attachments once, even if the user numbered them', () => {
     );
 });
 
+test('prints no attachment heading for a lone dash', () => {
+    expect(buildText('sickLeave', { attachments: '-' })).not.toMatch(/^Ek(ler)?:/m);
+});
+
 test('adds the consent and signature of the colleague to a duty swap', () => {
     expect(buildText('dutySwap')).toContain(
         'Şükrü İĞDELİ\nSağlık Teknikeri\n\nDeğişimi kabul ediyorum.\nAyşe ÇELİK\nSağlık Teknikeri',

@@ -14,10 +14,10 @@ const buildFieldSegment = (field, value, error) => {
 };
 
 const composeAttachments = segment => {
-    if (!segment) {
+    const names = segment ? listAttachments(segment.text) : [];
+    if (names.length === 0) {
         return [];
     }
-    const names = listAttachments(segment.text);
     if (names.length === 1) {
         return [[{ text: `${translate('petitions.page.attachment')} ` }, { ...segment, text: names[0] }]];
     }
