@@ -5,12 +5,17 @@ import { translate } from '../locales/i18n';
 import { formatMonthName } from '../utils/dateFormat';
 import { getYear } from '../utils/dates';
 import { KURUS_PER_LIRA } from '../utils/numberFormat';
+import { toTurkishUpperCase } from '../utils/turkishText';
 
 const COLUMNS = ['year', 'month', 'net', 'isRaiseMonth', 'kind', 'label', 'amount'];
 const LINE_BREAK = '\r\n';
 
 const AMOUNT_PATTERN = /^-?\d+,\d{2}$/;
-const MONTH_NAMES = Object.values(translate('dates.months', { returnObjects: true }));
+// The i flag pairs neither İ with i nor I with ı, so the uppercase names are listed too.
+const MONTH_NAMES = Object.values(translate('dates.months', { returnObjects: true })).flatMap(name => [
+    name,
+    toTurkishUpperCase(name),
+]);
 
 // What a spreadsheet would run as a formula, and what it would convert to a number or a date, such as 'Ekim 2026'.
 const FORMULA_SOURCE = '[=+\\-@\\t\\r]';

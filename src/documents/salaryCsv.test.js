@@ -29,6 +29,8 @@ test('writes semicolons, decimal commas, signed amounts and CRLF', () => {
 test.each([
     ['-1500,00', "'-1500,00"],
     ['@SUM(A1)', `"'@SUM(A1)"`],
+    ['EKİM 2026', `"'EKİM 2026"`],
+    ['15 MAYIS', `"'15 MAYIS"`],
     ['-1500,00+A1', `"'-1500,00+A1"`],
     ['007', `"'007"`],
     ['1/12', `"'1/12"`],
