@@ -1,4 +1,11 @@
-import { addDays, addMonthsToDate, areRangesOverlapping, countRangeDays, listDates } from '../../utils/dates';
+import {
+    addDays,
+    addMonthsToDate,
+    areRangesOverlapping,
+    countRangeDays,
+    getDayOfMonth,
+    listDates,
+} from '../../utils/dates';
 import { findLeaveOnDate } from '../shifts/requiredHours';
 
 const MAX_RANGE_DAY_COUNT = 366;
@@ -6,8 +13,12 @@ const MAX_RANGE_DAY_COUNT = 366;
 /** What a run does with the entries that are already in its range. */
 export const CONFLICT_MODES = { REPLACE: 'replace', KEEP: 'keep' };
 
-/** Returns the last date of a range of monthCount months: one month from 14 October ends on 13 November. */
-export const getRangeEndDate = (startDate, monthCount) => addDays(addMonthsToDate(startDate, monthCount), -1);
+/** Returns the last date of monthCount months. One month from 14 or 31 October ends on 13 or 30 November. */
+export const getRangeEndDate = (startDate, monthCount) => {
+    const nextStartDate = addMonthsToDate(startDate, monthCount);
+    const isClamped = getDayOfMonth(nextStartDate) < getDayOfMonth(startDate);
+    return isClamped ? nextStartDate : addDays(nextStartDate, -1);
+};
 
 /** Returns a field error (see fieldRules.js) for the end date, or null when the range is valid. */
 export const findRangeError = range => {

@@ -71,6 +71,8 @@ describe('planned shifts', () => {
 describe('range', () => {
     test.each([
         ['2026-10-14', 1, '2026-11-13'],
+        ['2026-10-31', 1, '2026-11-30'],
+        ['2028-02-29', 12, '2029-02-28'],
         ['2026-11-01', 3, '2027-01-31'],
         ['2027-03-01', 12, '2028-02-29'],
     ])('from %s for %i months ends on %s', (startDate, monthCount, expectedDate) => {
