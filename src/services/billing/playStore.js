@@ -69,11 +69,19 @@ export const createPlayStore = ({ store, flagStorage, clock }) => {
         return processPurchases(purchases);
     };
 
+    // Play has no sign-in sheet: its purchase list is that of the phone's account.
+    const restore = async () => {
+        const status = await getStatus();
+        if (!status.active && !status.pending) {
+            await assertOnline();
+        }
+        return status;
+    };
+
     return {
         processPurchases,
         getStatus,
-        // Play has no sign-in sheet: its purchase list is that of the phone's account.
-        restore: () => getStatus(),
+        restore,
         getManageUrl: productId =>
             productId ? `${SUBSCRIPTIONS_URL}?sku=${productId}&package=${APPLICATION_ID}` : SUBSCRIPTIONS_URL,
     };

@@ -136,6 +136,12 @@ test('restores without a store sheet', async () => {
     expect(onStoreSheetOpen).not.toHaveBeenCalled();
 });
 
+test('rejects a restore with offline when Play lists nothing but is unreachable', async () => {
+    store.queryProducts.mockRejectedValue(createNativeError('12'));
+
+    await expect(billing.restore()).rejects.toMatchObject({ type: 'offline' });
+});
+
 test('links to the subscription in Play', () => {
     expect(billing.getManageUrl('premium_yearly')).toBe(
         'https://play.google.com/store/account/subscriptions?sku=premium_yearly&package=app.katsayi',
