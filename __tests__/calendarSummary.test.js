@@ -109,6 +109,12 @@ describe('pay profile', () => {
     });
 });
 
+test("warns when a teacher's duty hours exceed the month's limit", async () => {
+    await openCalendar({ entries: TEN_DUTIES, settings: { profession: 'teacher' } });
+
+    expect(screen.getByText(/bu ay için üst sınır 15 saattir/)).toBeOnTheScreen();
+});
+
 test('says that a duty on a leave day is part of the estimate', async () => {
     await openCalendar({
         entries: [buildShiftRow('duty24', '2026-10-05'), buildShiftRow('other', '2026-10-06')],

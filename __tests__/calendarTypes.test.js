@@ -22,6 +22,18 @@ const archiveDutyType = async () => {
     await press('Arşivle');
 };
 
+test("counts a teacher's new type as school duty by default", async () => {
+    const { database } = await openTypes({ settings: { profession: 'teacher' } });
+    await press('Tür ekle');
+    await typeText('Türün adı', 'Bahçe nöbeti');
+
+    await press('Kaydet');
+
+    expect(await readRows(database, 'shift_types')).toContainEqual(
+        expect.objectContaining({ name: 'Bahçe nöbeti', countsAs: 'schoolDuty' }),
+    );
+});
+
 test('adds a type with its colour, category and times', async () => {
     const { database } = await openTypes();
     await press('Tür ekle');

@@ -71,6 +71,12 @@ test('shows the leave days left on the leave tile', async () => {
     expect(screen.getByText('15 gün kaldı')).toBeOnTheScreen();
 });
 
+test('shows a teacher no leave balance', async () => {
+    await openApp({ settings: { profession: 'teacher', serviceStartDate: '2019-04-15' } });
+
+    expect(screen.queryByText(/gün kaldı/)).not.toBeOnTheScreen();
+});
+
 test('shows no outdated banner inside the coefficient period', async () => {
     await openApp({ today: '2026-12-31' });
 

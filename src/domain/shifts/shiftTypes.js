@@ -4,7 +4,8 @@ import { buildFieldError, createTextRule } from '../fieldRules';
 /** The values of a type's countsAs. */
 export const SHIFT_CATEGORIES = ['duty', 'onCall', 'shift', 'schoolDuty', 'none'];
 
-const USUAL_CATEGORIES = { teacher: 'schoolDuty', health: 'duty', police: 'shift', admin: 'duty' };
+/** The category of the entries that each profession usually adds. */
+export const USUAL_CATEGORIES = { teacher: 'schoolDuty', health: 'duty', police: 'shift', admin: 'duty' };
 
 /** Gives each entry its `type`. */
 export const attachShiftTypes = (entries, types) => {

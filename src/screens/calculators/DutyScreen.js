@@ -2,6 +2,7 @@ import { TITLE_GROUP_OPTIONS } from '../../components/form/profileOptions';
 import { SelectField } from '../../components/form/SelectField';
 import { TaxBracketControl } from '../../components/form/TaxBracketControl';
 import { InlineAlert } from '../../components/InlineAlert';
+import { SchoolDutyNotice } from '../../components/pay/SchoolDutyNotice';
 import { useSettings } from '../../context/SettingsContext';
 import { useToday } from '../../context/TodayContext';
 import { DUTY_RULES, buildDutyInputs, validateDuty } from '../../domain/calculators/dutyForm';
@@ -13,7 +14,6 @@ import { translate } from '../../locales/i18n';
 import { getMonth } from '../../utils/dates';
 import { DutyHoursSection } from './DutyHoursSection';
 import { PayCalculatorLayout } from './PayCalculatorLayout';
-import { SchoolDutyNotice } from './SchoolDutyNotice';
 
 const TOTAL_HOUR_FIELDS = ['dutyHours', 'onCallHours', 'schoolDutyHours'];
 

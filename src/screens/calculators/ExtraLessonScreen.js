@@ -3,6 +3,7 @@ import { NumberRow } from '../../components/form/NumberRow';
 import { EDUCATION_LEVEL_OPTIONS } from '../../components/form/profileOptions';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
 import { TaxBracketControl } from '../../components/form/TaxBracketControl';
+import { SchoolDutyNotice } from '../../components/pay/SchoolDutyNotice';
 import { useSettings } from '../../context/SettingsContext';
 import { useToday } from '../../context/TodayContext';
 import { EXTRA_LESSON_RULES, buildExtraLessonInputs } from '../../domain/calculators/extraLessonForm';
@@ -23,7 +24,6 @@ import { formatHourRate } from './calculatorFormat';
 import { ContractStaffRow } from './ContractStaffRow';
 import { MonthSection } from './MonthSection';
 import { PayCalculatorLayout } from './PayCalculatorLayout';
-import { SchoolDutyNotice } from './SchoolDutyNotice';
 
 const MAIN_FIELDS = ['dayHours', 'dykHours'];
 const COLLAPSED_FIELDS = [

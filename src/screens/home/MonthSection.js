@@ -12,9 +12,9 @@ import { useShiftMonth } from '../../hooks/calendar/useShiftMonth';
 import { formatMinutes, formatMoney } from '../../utils/numberFormat';
 import { SectionError } from './SectionError';
 
-const WORK_CATEGORIES = ['duty', 'shift', 'onCall', 'schoolDuty'];
+const METRIC_CATEGORIES = ['duty', 'shift', 'onCall', 'schoolDuty'];
 // These show even with no hours; any other category shows once it has some.
-const USUAL_CATEGORIES = {
+const PINNED_CATEGORIES = {
     teacher: ['schoolDuty'],
     health: ['duty', 'onCall'],
     police: ['shift'],
@@ -39,9 +39,9 @@ export const MonthSection = ({ month }) => {
         );
     }
 
-    const hourMetrics = WORK_CATEGORIES.filter(
+    const hourMetrics = METRIC_CATEGORIES.filter(
         category =>
-            USUAL_CATEGORIES[settings.profession].includes(category) ||
+            PINNED_CATEGORIES[settings.profession].includes(category) ||
             summary?.minutesByCountsAs[category] > 0,
     ).map(category => ({
         label: t(`home.month.categories.${category}`),

@@ -14,7 +14,8 @@ import { formatMinutes, formatMoney } from '../../utils/numberFormat';
 export const useToolDetails = () => {
     const { t } = useTranslation();
     const month = getMonth(useToday());
-    const { educationLevel, titleGroup, allowanceGrade } = getPayProfile(useSettings());
+    const settings = useSettings();
+    const { educationLevel, titleGroup, allowanceGrade } = getPayProfile(settings);
     const coefficientSet = getCoefficientSet(month);
     const { data: overtime } = useOvertimeMonth(month);
     const { data: leaveBalance } = useLeaveBalance();
@@ -35,7 +36,8 @@ export const useToolDetails = () => {
             duration: formatMinutes(overtime.totalMinutes),
         });
     }
-    if (leaveBalance?.entitledDayCount > 0) {
+    // A teacher's annual leave is the school holidays.
+    if (leaveBalance?.entitledDayCount > 0 && settings.profession !== 'teacher') {
         const { remainingDayCount } = leaveBalance;
         const key = remainingDayCount < 0 ? 'home.toolDetails.leaveExceeded' : 'home.toolDetails.leaveLeft';
         details.leave = t(key, { count: Math.abs(remainingDayCount) });

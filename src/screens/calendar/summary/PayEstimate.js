@@ -4,6 +4,7 @@ import { InlineAlert } from '../../../components/InlineAlert';
 import { OutdatedBanner } from '../../../components/pay/OutdatedBanner';
 import { PayBreakdown } from '../../../components/pay/PayBreakdown';
 import { PeriodFootnote } from '../../../components/pay/PeriodFootnote';
+import { SchoolDutyNotice } from '../../../components/pay/SchoolDutyNotice';
 import { ROUTES } from '../../../config/routes';
 import { isReferenceValue, listDutyValueGroups } from '../../../domain/pay/dutyPay';
 import { formatMinutes } from '../../../utils/numberFormat';
@@ -43,6 +44,7 @@ export const PayEstimate = ({ month, summary }) => {
     return (
         <>
             <OutdatedBanner month={month} valueGroups={valueGroups} />
+            <SchoolDutyNotice month={month} pay={pay} />
             <PayBreakdown
                 pay={pay}
                 title={t('calendar.summary.payTitle')}

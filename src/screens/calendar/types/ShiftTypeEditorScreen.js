@@ -11,8 +11,14 @@ import { ScreenLayout } from '../../../components/ScreenLayout';
 import { Section } from '../../../components/Section';
 import { SHIFT_COLORS } from '../../../components/shifts/shiftColors';
 import { useServices } from '../../../context/ServicesContext';
+import { useSettings } from '../../../context/SettingsContext';
 import { useShowToast } from '../../../context/ToastContext';
-import { SHIFT_CATEGORIES, createTypeNameRule, getNextSortIndex } from '../../../domain/shifts/shiftTypes';
+import {
+    SHIFT_CATEGORIES,
+    USUAL_CATEGORIES,
+    createTypeNameRule,
+    getNextSortIndex,
+} from '../../../domain/shifts/shiftTypes';
 import { useSaveShiftType } from '../../../hooks/calendar/useShiftMutations';
 import { useShiftTypes } from '../../../hooks/calendar/useShiftTypes';
 import { useForm } from '../../../hooks/useForm';
@@ -27,13 +33,13 @@ const CATEGORY_OPTIONS = SHIFT_CATEGORIES.map(value => ({
     description: translate(`calendar.categories.${value}.summary`),
 }));
 
-const buildNewType = (id, types) => {
+const buildNewType = (id, types, profession) => {
     const unusedColor = SHIFT_COLORS.find(({ value }) => types.every(type => type.color !== value));
     return {
         id,
         name: '',
         color: (unusedColor ?? SHIFT_COLORS[0]).value,
-        countsAs: 'duty',
+        countsAs: USUAL_CATEGORIES[profession],
         defaultStart: '08:00',
         defaultEnd: '16:00',
         isArchived: false,
@@ -45,10 +51,11 @@ const ShiftTypeForm = ({ storedType, types }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { createId } = useServices();
+    const { profession } = useSettings();
     const showToast = useShowToast();
     const saveType = useSaveShiftType();
     const discardGuard = useRef(null);
-    const [initialInputs] = useState(() => storedType ?? buildNewType(createId(), types));
+    const [initialInputs] = useState(() => storedType ?? buildNewType(createId(), types, profession));
     const otherTypes = types.filter(type => type.id !== initialInputs.id);
     const form = useForm({ rules: { name: createTypeNameRule(otherTypes) }, initialInputs });
     const { isArchived } = initialInputs;

@@ -1,7 +1,7 @@
-import { InlineAlert } from '../../components/InlineAlert';
 import { getCoefficientSet } from '../../domain/coefficients';
 import { getSchoolDutyHourLimit } from '../../domain/pay/extraLessonPay';
 import { translate } from '../../locales/i18n';
+import { InlineAlert } from '../InlineAlert';
 
 /** Warns when the school duty line of `pay` has more hours than `month` can pay. */
 export const SchoolDutyNotice = ({ month, pay }) => {
