@@ -108,6 +108,15 @@ describe('the preview', () => {
         expect(screen.getByTestId('pdf-viewer')).toHaveTextContent(PDF_PATH);
     });
 
+    test('shares the file after the viewer has failed', async () => {
+        const { shareService, PdfViewer } = await openPreview();
+        await act(async () => screen.UNSAFE_getByType(PdfViewer).props.onError());
+
+        await press('Paylaş');
+
+        expect(shareService.sharedItems).toMatchObject([{ filePath: PDF_PATH }]);
+    });
+
     test('creates the file again on a retry after the viewer has failed', async () => {
         const { fileSystem, PdfViewer } = await openPreview();
         await fileSystem.clearExportFiles();

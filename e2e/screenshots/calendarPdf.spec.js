@@ -32,6 +32,12 @@ test('calendar PDF without pay, while converting and after a failure', async ({ 
     await captureScreen(page, 'calendar-pdf-failed');
 
     await app.runInPreview(({ services }) => {
+        services.pdfGenerator.createPdf = async () => ({ filePath: '/exports/missing.pdf' });
+    });
+    await app.press('Yeniden dene');
+    await captureScreen(page, 'calendar-pdf-viewer-failed');
+
+    await app.runInPreview(({ services }) => {
         services.pdfGenerator.createPdf = () => new Promise(() => {});
     });
     await app.press('Yeniden dene');

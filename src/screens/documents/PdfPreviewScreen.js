@@ -18,7 +18,7 @@ export const PdfPreviewScreen = ({ route }) => {
         shareService.shareFile({ filePath: pdfFile.data.filePath, mimeType: 'application/pdf' }),
     );
 
-    const retry = () => {
+    const recreateFile = () => {
         setHasViewerFailed(false);
         return pdfFile.refetch();
     };
@@ -26,15 +26,29 @@ export const PdfPreviewScreen = ({ route }) => {
     if (pdfFile.isFetching) {
         return <LoadingState message={t('pdf.preparing')} />;
     }
-    if (pdfFile.isError || hasViewerFailed) {
-        return <ErrorState title={t('pdf.failedTitle')} message={t('pdf.failedMessage')} onRetry={retry} />;
+    if (pdfFile.isError) {
+        return (
+            <ErrorState
+                title={t('pdf.failedTitle')}
+                message={t('pdf.failedMessage')}
+                onRetry={recreateFile}
+            />
+        );
     }
     return (
         <ScreenLayout
             isScrollable={false}
             footer={<Button icon="export-variant" label={t('actions.share')} onPress={sharePdf} />}
         >
-            <PdfViewer filePath={pdfFile.data.filePath} onError={() => setHasViewerFailed(true)} />
+            {hasViewerFailed ? (
+                <ErrorState
+                    title={t('pdf.viewerFailedTitle')}
+                    message={t('pdf.viewerFailedMessage')}
+                    onRetry={recreateFile}
+                />
+            ) : (
+                <PdfViewer filePath={pdfFile.data.filePath} onError={() => setHasViewerFailed(true)} />
+            )}
         </ScreenLayout>
     );
 };
