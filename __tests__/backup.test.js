@@ -90,6 +90,17 @@ describe('export', () => {
 });
 
 describe('import', () => {
+    test('keeps the reviewed file when picking another is cancelled', async () => {
+        const services = await openApp();
+        offerFile(services);
+        await pickFileInSettings();
+        services.fileSystem.pickFile.mockResolvedValue(null);
+
+        await press('Başka dosya seç');
+
+        expect(screen.getByText('14 Ekim 2026 tarihli yedek')).toBeOnTheScreen();
+    });
+
     test('shows what the file holds and changes nothing before the confirmation', async () => {
         const services = await openApp();
         const tablesBefore = await readAllTables(services.database);

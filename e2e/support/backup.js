@@ -11,7 +11,7 @@ const pickBackupFile = async (app, text, buttonName = 'Dosya seç') => {
 const exportBackup = async app => {
     await app.press(/Yedek al/);
     await app.press('Yedeği paylaş');
-    await app.getText('Yedek alındı').waitFor();
+    await app.getText('Yedek paylaşıldı. Dosyanın kaydedildiğini kontrol edin.').waitFor();
     return app.runInPreview(({ services }) => services.shareService.sharedItems.at(-1).text);
 };
 

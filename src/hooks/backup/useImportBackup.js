@@ -5,14 +5,14 @@ import { replaceUserData } from '../../database/backupRepository';
 import { assertBackupSize, parseBackupText } from '../../documents/backup/backupFile';
 import { useDatabaseMutation } from '../useDatabaseMutation';
 
-/** A mutation that lets the user pick a file. Its data is the validated backup, or null if the user cancelled. */
+/** A mutation that lets the user pick a file. Its data is the validated backup, or currentBackup after a cancel. */
 export const usePickBackup = () => {
     const { fileSystem } = useServices();
     return useMutation({
-        mutationFn: async () => {
+        mutationFn: async (currentBackup = null) => {
             const file = await fileSystem.pickFile();
             if (!file) {
-                return null;
+                return currentBackup;
             }
             assertBackupSize(file.byteCount);
             return parseBackupText(await file.readText());

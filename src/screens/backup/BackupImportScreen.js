@@ -14,7 +14,7 @@ export const BackupImportScreen = () => {
         return <LoadingState message={t('backup.reading')} />;
     }
     if (backup) {
-        return <BackupReview backup={backup} onPickAnother={pickBackup} />;
+        return <BackupReview backup={backup} onPickAnother={() => pickBackup(backup)} />;
     }
     return (
         <ScreenLayout>
