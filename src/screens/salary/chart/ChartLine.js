@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+// The package root also loads the bar charts, which throw without a native gradient library.
 import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { listChartSegments } from '../../../domain/salary/salaryChart';
 import { translate } from '../../../locales/i18n';

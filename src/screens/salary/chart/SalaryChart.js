@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { listAxisTicks, listChartPoints } from '../../../domain/salary/salaryChart';
+import { useChartTouch } from '../../../hooks/salary/useChartTouch';
 import { createThemedStyles } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
 import { formatMonth } from '../../../utils/dateFormat';
@@ -41,12 +42,12 @@ export const SalaryChart = ({ history, selectedMonth, onSelect }) => {
     const layout = useMemo(() => buildChartLayout(width, listAxisTicks(points)), [width, points]);
     const description = useMemo(() => describePoints(t, points), [t, points]);
 
-    const handleTouch = event => {
-        const month = findNearestMonth(points, layout, event.nativeEvent.locationX);
+    const responderProps = useChartTouch(x => {
+        const month = findNearestMonth(points, layout, x);
         if (month !== selectedMonth) {
             onSelect(month);
         }
-    };
+    });
 
     return (
         <View style={styles.container}>
@@ -56,9 +57,7 @@ export const SalaryChart = ({ history, selectedMonth, onSelect }) => {
                 aria-label={description}
                 style={styles.chart}
                 onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
-                onStartShouldSetResponder={() => true}
-                onResponderMove={handleTouch}
-                onResponderRelease={handleTouch}
+                {...responderProps}
             >
                 {width > 0 && (
                     <View aria-hidden style={styles.drawing}>
