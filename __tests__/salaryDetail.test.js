@@ -81,6 +81,18 @@ describe('payslip check', () => {
         expect(screen.getByLabelText('1. kalemin tutarı')).toHaveDisplayValue(ESTIMATE.slice(1));
     });
 
+    test('warns in the editor that an estimate uses outdated coefficients', async () => {
+        await openSalaryTab(
+            {},
+            { today: '2027-02-15', tables: { shift_entries: buildDutyRows(['2027-01-12']) } },
+        );
+        await press('Ay ekle');
+
+        await addSalaryItem('Nöbet');
+
+        expect(screen.getByText(/^Değerler güncel olmayabilir/)).toBeOnTheScreen();
+    });
+
     test('stores the chosen calendar month', async () => {
         const { database } = await addDutyItem();
         await typeText('1. kalemin tutarı', '7000');

@@ -140,3 +140,12 @@ for (const [name, records] of Object.entries(CHART_CASES)) {
         await captureScreen(page, `salary-chart-${name}`);
     });
 }
+
+test('salary estimate with outdated coefficients', async ({ app, page }) => {
+    await app.open({ today: '2027-02-15', tables: { shift_entries: buildDutyRows(['2027-01-12']) } });
+    await app.openTab('Maaş');
+    await app.press('Ay ekle');
+    await app.press('Kalem ekle');
+    await app.choose('Nöbet');
+    await captureScreen(page, 'salary-editor-outdated', { scrollTo: app.getButton('Tutara yaz') });
+});

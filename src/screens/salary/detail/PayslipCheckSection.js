@@ -8,9 +8,7 @@ import { ListSection } from '../../../components/ListSection';
 import { OutdatedBanner } from '../../../components/pay/OutdatedBanner';
 import { QueryContent } from '../../../components/QueryContent';
 import { Section } from '../../../components/Section';
-import { ROUTES } from '../../../config/routes';
 import { isTemplateLocked } from '../../../domain/freeLimits';
-import { listDutyValueGroups } from '../../../domain/pay/dutyPay';
 import { getTemplate } from '../../../domain/petitions/templates';
 import { getDutyEstimate } from '../../../domain/salary/dutyEstimate';
 import { useShiftMonth } from '../../../hooks/calendar/useShiftMonth';
@@ -19,6 +17,7 @@ import { useIsPremium } from '../../../hooks/usePremiumGate';
 import { formatMonth } from '../../../utils/dateFormat';
 import { formatMoney, formatMoneyChange } from '../../../utils/numberFormat';
 import { getChangeColor } from '../../../utils/salaryFormat';
+import { showCalendarMonth } from '../../calendar/showCalendarMonth';
 
 const CORRECTION_TEMPLATE = getTemplate('paymentCorrection');
 
@@ -34,14 +33,13 @@ const PayslipCheck = ({ dutyMonth, receivedKurus, summary }) => {
     const navigation = useNavigation();
     const openPetition = useOpenPetition();
     const isPetitionLocked = isTemplateLocked(CORRECTION_TEMPLATE, useIsPremium());
-    const { estimateKurus, missingReason } = getDutyEstimate(summary);
+    const { estimateKurus, valueGroups, missingReason } = getDutyEstimate(summary);
     const month = formatMonth(dutyMonth);
     const title = t('salary.payslip.title');
 
     if (missingReason) {
         const canFixInCalendar = ['workScheduleUnknown', 'noPayableHours'].includes(missingReason);
-        const openCalendar = () =>
-            navigation.popTo(ROUTES.TABS, { screen: ROUTES.CALENDAR, params: { month: dutyMonth } });
+        const openCalendar = () => showCalendarMonth(navigation, dutyMonth);
         return (
             <Section title={title}>
                 <InlineAlert
@@ -89,13 +87,7 @@ const PayslipCheck = ({ dutyMonth, receivedKurus, summary }) => {
                     onPress={requestCorrection}
                 />
             </ListSection>
-            <OutdatedBanner
-                month={dutyMonth}
-                valueGroups={listDutyValueGroups({
-                    titleGroup: summary.titleGroup,
-                    ...summary.payable.hours,
-                })}
-            />
+            <OutdatedBanner month={dutyMonth} valueGroups={valueGroups} />
         </>
     );
 };

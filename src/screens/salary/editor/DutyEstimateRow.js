@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { AmountLine } from '../../../components/AmountLine';
 import { AppText } from '../../../components/AppText';
 import { MonthPickerSheet } from '../../../components/MonthPickerSheet';
+import { OutdatedBanner } from '../../../components/pay/OutdatedBanner';
 import { QueryContent } from '../../../components/QueryContent';
 import { TextLink } from '../../../components/TextLink';
 import { getDutyEstimate } from '../../../domain/salary/dutyEstimate';
@@ -22,7 +23,7 @@ export const DutyEstimateRow = memo(({ dutyMonth, onMonthChange, onUseAmount }) 
     const styles = useStyles();
     const shiftMonthQuery = useShiftMonth(dutyMonth);
     const [isPickerVisible, setIsPickerVisible] = useState(false);
-    const { estimateKurus, missingReason } = shiftMonthQuery.data
+    const { estimateKurus, valueGroups, missingReason } = shiftMonthQuery.data
         ? getDutyEstimate(shiftMonthQuery.data.summary)
         : {};
     const month = formatMonth(dutyMonth);
@@ -49,6 +50,7 @@ export const DutyEstimateRow = memo(({ dutyMonth, onMonthChange, onUseAmount }) 
         <View style={styles.panel}>
             <View style={styles.estimate}>
                 <QueryContent query={shiftMonthQuery}>{renderEstimate}</QueryContent>
+                {valueGroups && <OutdatedBanner month={dutyMonth} valueGroups={valueGroups} />}
             </View>
             {missingReason !== 'fixedPayment' && (
                 <View style={styles.links}>
@@ -78,7 +80,7 @@ export const DutyEstimateRow = memo(({ dutyMonth, onMonthChange, onUseAmount }) 
 
 const useStyles = createThemedStyles(colors => ({
     panel: { borderRadius: radius.md, backgroundColor: colors.accentTint },
-    estimate: { padding: spacing.md },
+    estimate: { gap: spacing.sm, padding: spacing.md },
     links: {
         flexDirection: 'row',
         flexWrap: 'wrap',
