@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { buildRecord, mapValues } from '../utils/collections';
 import { getMonth } from '../utils/dates';
+import { memoize } from '../utils/memoize';
 import { VALUE_GROUPS, findPeriod, getPeriodValues, isPeriodOutdated, listSources } from './datedValues';
 import {
     ALLOWANCE_GRADES,
@@ -12,8 +13,6 @@ import {
 
 /** The first month for which amounts can be calculated. */
 export const FIRST_COEFFICIENT_MONTH = getMonth(VALUE_GROUPS.coefficients[0].periodStart);
-
-const coefficientSetsByMonth = new Map();
 
 const multiplyDecimals = (first, second) => Big(first).times(second).toFixed();
 
@@ -87,12 +86,6 @@ const buildCoefficientSet = month => {
  * Returns the values that apply to `month`, or null before FIRST_COEFFICIENT_MONTH. Amounts and rates are unrounded
  * decimal strings, amounts in lira. `periods` holds { periodStart, periodEnd, isOutdated } for each value group.
  */
-export const getCoefficientSet = month => {
-    if (month < FIRST_COEFFICIENT_MONTH) {
-        return null;
-    }
-    if (!coefficientSetsByMonth.has(month)) {
-        coefficientSetsByMonth.set(month, buildCoefficientSet(month));
-    }
-    return coefficientSetsByMonth.get(month);
-};
+export const getCoefficientSet = memoize(month =>
+    month < FIRST_COEFFICIENT_MONTH ? null : buildCoefficientSet(month),
+);

@@ -1,6 +1,6 @@
 import { getHoliday } from '../../domain/holidays';
+import { findLeaveOnDate } from '../../domain/leave/leaveDays';
 import { WEEKDAYS, buildMonthGrid } from '../../domain/shifts/monthGrid';
-import { findLeaveOnDate } from '../../domain/shifts/requiredHours';
 import { translate } from '../../locales/i18n';
 import { groupBy } from '../../utils/collections';
 import { formatDayAndMonth } from '../../utils/dateFormat';

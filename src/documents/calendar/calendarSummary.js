@@ -1,11 +1,9 @@
 import { getCoefficientSet } from '../../domain/coefficients';
-import { isReferenceValue, listDutyValueGroups } from '../../domain/pay/dutyPay';
+import { TOTAL_HOUR_FIELDS, isReferenceValue, listDutyValueGroups } from '../../domain/pay/dutyPay';
 import { translate } from '../../locales/i18n';
 import { escapeHtml } from '../../utils/html';
 import { formatHours, formatMinutes, formatMoney } from '../../utils/numberFormat';
 import { renderMarker } from './typeLegend';
-
-const PAID_HOUR_FIELDS = ['dutyHours', 'onCallHours', 'schoolDutyHours'];
 
 const renderTotals = (entryCount, minutes) =>
     `<span class="count">${translate('calendarPdf.entryCount', { count: entryCount })}</span>
@@ -31,7 +29,7 @@ const renderPaySection = (month, { pay, payable, titleGroup }) => {
     const isOutdated = listDutyValueGroups({ titleGroup, ...payable.hours }).some(
         group => getCoefficientSet(month).periods[group].isOutdated,
     );
-    const hourRows = PAID_HOUR_FIELDS.filter(field => payable.hours[field] > 0).map(field =>
+    const hourRows = TOTAL_HOUR_FIELDS.filter(field => payable.hours[field] > 0).map(field =>
         renderPayRow(field, formatHours(payable.hours[field])),
     );
     const noteKeys = [

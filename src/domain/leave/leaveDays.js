@@ -1,6 +1,9 @@
-// Which days of an annual leave are charged to the balance, and when work resumes.
+// Which days a leave covers, which of them are charged to the balance, and when work resumes.
 import { addDays, isWeekend, listDates } from '../../utils/dates';
 import { isFullHoliday, isWorkingDay } from '../holidays';
+
+export const findLeaveOnDate = (leaves, date) =>
+    leaves.find(leave => leave.startDate <= date && date <= leave.endDate);
 
 /** Every day of an annual leave is charged, except a full public holiday that falls on a weekday. */
 export const isChargedDate = date => !isFullHoliday(date) || isWeekend(date);

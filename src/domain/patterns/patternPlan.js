@@ -6,7 +6,7 @@ import {
     getDayOfMonth,
     listDates,
 } from '../../utils/dates';
-import { findLeaveOnDate } from '../shifts/requiredHours';
+import { findLeaveOnDate } from '../leave/leaveDays';
 
 const MAX_RANGE_DAY_COUNT = 366;
 

@@ -5,6 +5,8 @@ import { isHealthTitleGroup } from '../profile';
 import { buildHourlyLine, sumHours, toPercent } from './arithmetic';
 import { DEDUCTION_RULES, buildBreakdown } from './breakdown';
 
+/** The fields that add up to all of a month's hours. */
+export const TOTAL_HOUR_FIELDS = ['dutyHours', 'onCallHours', 'schoolDutyHours'];
 /** Disjoint parts of dutyHours that earn an increase. */
 export const INCREASED_HOUR_FIELDS = ['nightHours', 'bayramDayHours', 'bayramNightHours'];
 export const DUTY_HOUR_FIELDS = ['dutyHours', 'onCallHours', ...INCREASED_HOUR_FIELDS, 'schoolDutyHours'];

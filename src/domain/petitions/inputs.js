@@ -72,7 +72,7 @@ export const createInputs = (template, { givenInputs = {}, settings, today }) =>
 };
 
 /** Returns the valid values that differ from the Profile, keyed by Settings column. */
-export const findProfileChanges = (template, values, settings) =>
+export const getChangedProfileValues = (template, values, settings) =>
     Object.fromEntries(
         template.fields
             .filter(

@@ -1,4 +1,4 @@
-import { createInputs, findProfileChanges, readInputs } from './inputs';
+import { createInputs, getChangedProfileValues, readInputs } from './inputs';
 import { getTemplate } from './templates';
 
 const today = '2026-10-14';
@@ -92,5 +92,5 @@ test('offers the Profile only valid values that are new', () => {
         settings,
     );
 
-    expect(findProfileChanges(annualLeave, values, settings)).toEqual({ title: 'Hemşire' });
+    expect(getChangedProfileValues(annualLeave, values, settings)).toEqual({ title: 'Hemşire' });
 });

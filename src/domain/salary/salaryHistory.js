@@ -52,7 +52,7 @@ export const getRaiseChange = (history, index) => {
 export const isUsualRaiseMonth = month => USUAL_RAISE_MONTH_NUMBERS.includes(getMonthNumber(month));
 
 /** Returns the month after the newest record, or currentMonth when there is no record. */
-export const getNextMissingMonth = (history, currentMonth) =>
+export const getNewRecordMonth = (history, currentMonth) =>
     history.length === 0 ? currentMonth : addMonths(history[0].month, 1);
 
 /**

@@ -3,7 +3,7 @@ import {
     calculateChange,
     getLockOutcome,
     getMonthlyChange,
-    getNextMissingMonth,
+    getNewRecordMonth,
     getRaiseChange,
     lockOlderMonths,
 } from './salaryHistory';
@@ -94,13 +94,13 @@ describe('getRaiseChange', () => {
     });
 });
 
-describe('getNextMissingMonth', () => {
+describe('getNewRecordMonth', () => {
     test('is the current month without records', () => {
-        expect(getNextMissingMonth([], '2026-10')).toBe('2026-10');
+        expect(getNewRecordMonth([], '2026-10')).toBe('2026-10');
     });
 
     test('is January after a December record', () => {
-        expect(getNextMissingMonth([buildRecord('2026-12', 1)], '2027-03')).toBe('2027-01');
+        expect(getNewRecordMonth([buildRecord('2026-12', 1)], '2027-03')).toBe('2027-01');
     });
 });
 

@@ -1,8 +1,8 @@
 import { addDays, getFirstDate, getLastDate } from '../../utils/dates';
 import { getCoefficientSet } from '../coefficients';
+import { findLeaveOnDate } from '../leave/leaveDays';
 import { calculateDutyPay } from '../pay/dutyPay';
 import { calculatePayableHours, filterByMonth } from './payableHours';
-import { findLeaveOnDate } from './requiredHours';
 import { sumShiftMinutes } from './shiftTime';
 import { SHIFT_CATEGORIES } from './shiftTypes';
 

@@ -1,12 +1,10 @@
 import { sumBy } from '../../utils/collections';
 import { MINUTES_PER_HOUR, getFirstDate, getLastDate, listDates } from '../../utils/dates';
 import { getHoliday, isWorkingDay } from '../holidays';
+import { findLeaveOnDate } from '../leave/leaveDays';
 
 const WORKING_DAY_MINUTES = 8 * MINUTES_PER_HOUR;
 const EVE_MINUTES = 5 * MINUTES_PER_HOUR;
-
-export const findLeaveOnDate = (leaves, date) =>
-    leaves.find(leave => leave.startDate <= date && date <= leave.endDate);
 
 /** Returns the normal working time of `month`, less public holidays and the days of `leaves`. */
 export const getRequiredMinutes = (month, leaves) => {

@@ -7,15 +7,18 @@ import { useSettings } from '../../context/SettingsContext';
 import { useToday } from '../../context/TodayContext';
 import { DUTY_RULES, buildDutyInputs, validateDuty } from '../../domain/calculators/dutyForm';
 import { getCoefficientSet } from '../../domain/coefficients';
-import { calculateDutyPay, isReferenceValue, listDutyValueGroups } from '../../domain/pay/dutyPay';
+import {
+    TOTAL_HOUR_FIELDS,
+    calculateDutyPay,
+    isReferenceValue,
+    listDutyValueGroups,
+} from '../../domain/pay/dutyPay';
 import { getPayProfile, isHealthTitleGroup } from '../../domain/profile';
 import { useCalculatorForm } from '../../hooks/calculators/useCalculatorForm';
 import { translate } from '../../locales/i18n';
 import { getMonth } from '../../utils/dates';
 import { DutyHoursSection } from './DutyHoursSection';
 import { PayCalculatorLayout } from './PayCalculatorLayout';
-
-const TOTAL_HOUR_FIELDS = ['dutyHours', 'onCallHours', 'schoolDutyHours'];
 
 /** The optional route params { month, hours } fill the form, as the calendar's summary does. */
 export const DutyScreen = ({ route }) => {

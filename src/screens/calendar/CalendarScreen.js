@@ -5,7 +5,7 @@ import { Section } from '../../components/Section';
 import { ROUTES } from '../../config/routes';
 import { useSettings } from '../../context/SettingsContext';
 import { useToday } from '../../context/TodayContext';
-import { findLeaveOnDate } from '../../domain/shifts/requiredHours';
+import { findLeaveOnDate } from '../../domain/leave/leaveDays';
 import { listSelectableTypes } from '../../domain/shifts/shiftTypes';
 import { useQuickAdd } from '../../hooks/calendar/useQuickAdd';
 import { useSelectedMonth } from '../../hooks/calendar/useSelectedMonth';

@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowDivider } from '../../components/RowDivider';
 import { ROUTES } from '../../config/routes';
 import { getHoliday } from '../../domain/holidays';
-import { findLeaveOnDate } from '../../domain/shifts/requiredHours';
+import { findLeaveOnDate } from '../../domain/leave/leaveDays';
 import { formatDateRange, formatDayWithWeekday } from '../../utils/dateFormat';
 import { formatHolidayName } from '../../utils/holidayFormat';
 import { ShiftEntryRow } from './ShiftEntryRow';

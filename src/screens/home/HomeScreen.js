@@ -7,6 +7,8 @@ import { ROUTES } from '../../config/routes';
 import { useSettings } from '../../context/SettingsContext';
 import { useToday } from '../../context/TodayContext';
 import { getHomeTools } from '../../domain/tools';
+import { usePreloadTabs } from '../../hooks/home/usePreloadTabs';
+import { useToolDetails } from '../../hooks/home/useToolDetails';
 import { getMonth } from '../../utils/dates';
 import { Greeting } from './Greeting';
 import { HomeBar } from './HomeBar';
@@ -14,8 +16,6 @@ import { LatestSalaryRow } from './LatestSalaryRow';
 import { MonthSection } from './MonthSection';
 import { SavedCalculationsRow } from './SavedCalculationsRow';
 import { ToolGrid } from './ToolGrid';
-import { usePreloadTabs } from './usePreloadTabs';
-import { useToolDetails } from './useToolDetails';
 
 export const HomeScreen = ({ navigation }) => {
     const { t } = useTranslation();

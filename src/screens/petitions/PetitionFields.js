@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { useSettings } from '../../context/SettingsContext';
-import { findProfileChanges } from '../../domain/petitions/inputs';
+import { getChangedProfileValues } from '../../domain/petitions/inputs';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { PetitionField } from './PetitionField';
 import { SaveToProfileOffer } from './SaveToProfileOffer';
@@ -10,7 +10,7 @@ import { TemplateNote } from './TemplateNote';
 
 export const PetitionFields = ({ template, form }) => {
     const { t } = useTranslation();
-    const profileChanges = findProfileChanges(template, form.values, useSettings());
+    const profileChanges = getChangedProfileValues(template, form.values, useSettings());
     const getProfileChanges = useStableCallback(() => profileChanges);
 
     const renderFields = section =>

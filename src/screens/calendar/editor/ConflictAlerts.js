@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { InlineAlert } from '../../../components/InlineAlert';
-import { findLeaveOnDate } from '../../../domain/shifts/requiredHours';
+import { findLeaveOnDate } from '../../../domain/leave/leaveDays';
 import { useOverlappingEntries } from '../../../hooks/calendar/useOverlappingEntries';
 import { useRangeLeaves } from '../../../hooks/calendar/useRangeQueries';
 import { formatDateRange, formatDayAndMonth } from '../../../utils/dateFormat';

@@ -7,7 +7,7 @@ import { SwitchRow } from '../../../components/form/SwitchRow';
 import { TextField } from '../../../components/form/TextField';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { useToday } from '../../../context/TodayContext';
-import { getNextMissingMonth, isUsualRaiseMonth } from '../../../domain/salary/salaryHistory';
+import { getNewRecordMonth, isUsualRaiseMonth } from '../../../domain/salary/salaryHistory';
 import { useSalaryMonthForm } from '../../../hooks/salary/useSalaryMonthForm';
 import { useHeaderTitle } from '../../../hooks/useHeaderTitle';
 import { getMonth } from '../../../utils/dates';
@@ -24,7 +24,7 @@ const MonthEditor = ({ history, salaryMonth, items }) => {
     const form = useSalaryMonthForm({
         storedMonth: salaryMonth,
         storedItems: items,
-        defaultMonth: getNextMissingMonth(history, getMonth(today)),
+        defaultMonth: getNewRecordMonth(history, getMonth(today)),
     });
     const otherRecords = useMemo(() => history.filter(record => record.id !== form.id), [history, form.id]);
     useHeaderTitle(t(salaryMonth ? 'salary.editor.editTitle' : 'salary.addMonth'));

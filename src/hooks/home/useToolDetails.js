@@ -5,8 +5,8 @@ import { getCoefficientSet } from '../../domain/coefficients';
 import { toKurus } from '../../domain/pay/arithmetic';
 import { getLessonHourRates } from '../../domain/pay/extraLessonPay';
 import { getPayProfile } from '../../domain/profile';
-import { useOvertimeMonth } from '../../hooks/calculators/useOvertime';
-import { useLeaveBalance } from '../../hooks/leave/useLeaveBalance';
+import { useOvertimeMonth } from '../calculators/useOvertime';
+import { useLeaveBalance } from '../leave/useLeaveBalance';
 import { getMonth } from '../../utils/dates';
 import { formatMinutes, formatMoney } from '../../utils/numberFormat';
 
