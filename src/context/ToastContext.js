@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import Toast from 'react-native-toast-message';
 
 const MESSAGE_DURATION_MS = 3000;
@@ -11,7 +11,7 @@ const ToastContext = createContext(null);
 export const ToastProvider = ({ children }) => {
     const [toast, setToast] = useState(null);
 
-    useEffect(() => {
+    useLayoutEffect(() => {
         if (toast) {
             Toast.show({
                 type: 'message',

@@ -23,7 +23,7 @@ const EntryMark = memo(({ minutes, color }) => {
 });
 
 // A plain Pressable, because Touchable would ignore a quick-add tap while the previous write is pending.
-export const DayCell = ({ date, entries = NO_ENTRIES, isToday, isOnLeave, onPress }) => {
+export const DayCell = ({ date, entries = NO_ENTRIES, isToday, isOnLeave, style, onPress }) => {
     const styles = useStyles();
     const getShiftColors = useShiftColors();
     const holiday = getHoliday(date);
@@ -36,11 +36,16 @@ export const DayCell = ({ date, entries = NO_ENTRIES, isToday, isOnLeave, onPres
         <Pressable
             role="button"
             aria-label={buildDayLabel({ date, entries, holiday, isToday, isOnLeave })}
-            style={({ pressed }) => [styles.cell, tintStyle, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.cell, style, tintStyle, pressed && styles.pressed]}
             onPress={() => onPress(date)}
         >
             {isToday && <View style={styles.todayOutline} />}
-            <AppText variant="bodyMedium" color={holiday ? 'danger' : 'text'} style={isToday && styles.today}>
+            <AppText
+                variant="bodyMedium"
+                color={holiday ? 'danger' : 'text'}
+                isCentered
+                style={isToday && styles.today}
+            >
                 {getDayOfMonth(date)}
             </AppText>
             {shownEntries.map((entry, index) => (
@@ -68,7 +73,7 @@ export const DayCell = ({ date, entries = NO_ENTRIES, isToday, isOnLeave, onPres
 };
 
 const useStyles = createThemedStyles(colors => ({
-    cell: { flexGrow: 1, alignItems: 'center', paddingVertical: 4, borderRadius: radius.md },
+    cell: { flexGrow: 1, paddingVertical: 4, borderRadius: radius.md },
     pressed: { backgroundColor: colors.pressed },
     todayOutline: {
         position: 'absolute',
@@ -81,6 +86,6 @@ const useStyles = createThemedStyles(colors => ({
         borderRadius: radius.md,
     },
     today: { fontFamily: fonts.bold },
-    hours: { lineHeight: 14 },
-    caption: { maxWidth: '100%', fontSize: 9.5, lineHeight: 12, letterSpacing: -0.35 },
+    hours: { textAlign: 'center', lineHeight: 14 },
+    caption: { textAlign: 'center', fontSize: 9.5, lineHeight: 12, letterSpacing: -0.35 },
 }));

@@ -19,10 +19,24 @@ import { MonthGrid } from './MonthGrid';
 // On a narrower screen the card spans the full width, so that a day stays 44 dp wide.
 const MIN_INSET_SCREEN_WIDTH = 356;
 
-export const MonthCard = memo(({ records, hasEmptyHint, onChangeMonth, onPressDate }) => {
+const MonthHeader = memo(({ month, onChangeMonth }) => {
     const { t } = useTranslation();
     const styles = useStyles();
     const currentMonth = getMonth(useToday());
+    return (
+        <View style={styles.selector}>
+            <MonthSelector month={month} onChange={onChangeMonth}>
+                {month !== currentMonth && (
+                    <TextLink label={t('calendar.backToToday')} onPress={() => onChangeMonth(currentMonth)} />
+                )}
+            </MonthSelector>
+        </View>
+    );
+});
+
+export const MonthCard = memo(({ records, hasEmptyHint, onChangeMonth, onPressDate }) => {
+    const { t } = useTranslation();
+    const styles = useStyles();
     const isNarrow = useWindowDimensions().width < MIN_INSET_SCREEN_WIDTH;
     const { month, entriesByDate, leaves } = records;
     const { gesture, dragStyle, isDragging } = useMonthSwipe(step => onChangeMonth(addMonths(month, step)));
@@ -31,16 +45,7 @@ export const MonthCard = memo(({ records, hasEmptyHint, onChangeMonth, onPressDa
 
     return (
         <Card style={isNarrow && styles.fullWidth}>
-            <View style={styles.selector}>
-                <MonthSelector month={month} onChange={onChangeMonth}>
-                    {month !== currentMonth && (
-                        <TextLink
-                            label={t('calendar.backToToday')}
-                            onPress={() => onChangeMonth(currentMonth)}
-                        />
-                    )}
-                </MonthSelector>
-            </View>
+            <MonthHeader month={month} onChangeMonth={onChangeMonth} />
             <GestureDetector gesture={gesture} touchAction="pan-y">
                 <Animated.View style={dragStyle}>
                     <MonthGrid

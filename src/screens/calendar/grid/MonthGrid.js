@@ -41,10 +41,16 @@ const getLeaveStyles = (styles, leave, date) => [
 /** One position of the grid; `date` is null outside the month. */
 const DaySlot = memo(({ date, leave, ...cellProps }) => {
     const styles = useStyles();
+    if (!date) {
+        return <View style={styles.day} />;
+    }
+    if (!leave) {
+        return <DayCell date={date} style={styles.day} {...cellProps} />;
+    }
     return (
         <View style={styles.day}>
-            {leave && <View style={getLeaveStyles(styles, leave, date)} />}
-            {date && <DayCell date={date} isOnLeave={Boolean(leave)} {...cellProps} />}
+            <View style={getLeaveStyles(styles, leave, date)} />
+            <DayCell date={date} isOnLeave {...cellProps} />
         </View>
     );
 });
@@ -84,13 +90,14 @@ const useStyles = createThemedStyles(colors => ({
     header: { flexDirection: 'row', paddingTop: spacing.sm, paddingBottom: spacing.xs },
     weekday: { flex: 1 },
     week: { flexDirection: 'row' },
-    day: { flex: 1, paddingHorizontal: 0.5, paddingVertical: 1.5 },
+    day: { flex: 1, marginHorizontal: 0.5, marginVertical: 1.5 },
+    // The band extends over the day's margins, so that it joins the adjacent days.
     leave: {
         position: 'absolute',
-        top: 0.5,
-        right: 0,
-        bottom: 0.5,
-        left: 0,
+        top: -1,
+        right: -0.5,
+        bottom: -1,
+        left: -0.5,
         backgroundColor: colors.successTint,
         borderColor: colors.success,
         borderTopWidth: 1,
