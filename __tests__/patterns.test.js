@@ -224,6 +224,25 @@ describe('with entries in the range', () => {
         expect((await listEntryTimes(database))[1]).toBe('2026-11-03 08:00-20:00');
     });
 
+    test('returns to the calendar after Replace', async () => {
+        await openPrompt();
+
+        await press('Değiştir');
+
+        expect(screen.getByRole('button', { name: 'Hızlı ekle' })).toBeOnTheScreen();
+    });
+
+    test('keeps the editor open after a failed Replace, and applies on a retry', async () => {
+        const { database } = await openPrompt();
+        jest.spyOn(database, 'executeBatch').mockRejectedValueOnce(new Error('disk full'));
+        await press('Değiştir');
+
+        await press('Uygula');
+        await press('Değiştir');
+
+        expect(await listEntries(database)).toHaveLength(15);
+    });
+
     test('skips their dates on Keep mine', async () => {
         const { database } = await openPrompt();
 
@@ -422,7 +441,7 @@ describe('the list of runs', () => {
 
             await press(/^12\/36/);
 
-            expect(screen.getByText(/“24\/48” \(1 Kas – 30 Kas 2026\)/)).toBeOnTheScreen();
+            expect(screen.getByText(/“24\/48” \(1–30 Kas 2026\)/)).toBeOnTheScreen();
             expect(screen.queryByRole('button', { name: 'Düzeni geri al' })).toBeNull();
         });
 

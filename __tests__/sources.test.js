@@ -41,7 +41,7 @@ test('lists the religious holidays with their eves', async () => {
 
     await choose('İzin, tatil');
 
-    expect(screen.getByText('9 Mar – 11 Mar 2027')).toBeOnTheScreen();
+    expect(screen.getByText('9–11 Mar 2027')).toBeOnTheScreen();
     expect(screen.getByText('Arife: 8 Mart')).toBeOnTheScreen();
 });
 

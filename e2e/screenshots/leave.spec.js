@@ -90,7 +90,7 @@ test('stored leave and shifts in its range', async ({ app, page }) => {
         typeId: shiftTypes.dayShift.id,
     }));
     await openCalculator(app, { tables: { ...LEAVE_TABLES, shift_entries: shifts } });
-    await app.press(/^7 Haz/);
+    await app.press(/^7–11 Haz/);
     await captureScreen(page, 'leave-editor-stored');
 
     await app.pickDateTime('İznin son günü', '2027-06-18');

@@ -7,7 +7,7 @@ export const Tag = ({ label, tone = 'accent' }) => {
     const { foreground, background } = tones[tone];
     return (
         <View style={[styles.tag, { backgroundColor: useColors()[background] }]}>
-            <AppText variant="captionStrong" color={foreground}>
+            <AppText variant="captionStrong" color={foreground} isTabular>
                 {label}
             </AppText>
         </View>

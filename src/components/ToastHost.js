@@ -80,7 +80,7 @@ const useStyles = createThemedStyles(colors => ({
     },
     // The action moves under the message when both do not fit.
     content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-    message: { flexGrow: 1, flexBasis: 150, paddingVertical: spacing.md },
+    message: { flexGrow: 1, flexBasis: 120, paddingVertical: spacing.md },
     action: {
         minHeight: sizes.touchTarget,
         marginLeft: 'auto',

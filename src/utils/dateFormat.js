@@ -1,5 +1,5 @@
 import { translate } from '../locales/i18n';
-import { getDayOfMonth, getMonthNumber, getWeekday, getYear } from './dates';
+import { getDayOfMonth, getMonth, getMonthNumber, getWeekday, getYear } from './dates';
 
 // A month grid formats dozens of names, so they are translated once.
 const NAMES = translate('dates', { returnObjects: true });
@@ -12,6 +12,9 @@ export const formatShortMonthName = dateOrMonth => formatMonthName(dateOrMonth).
 
 /** 'Ekim 2026' */
 export const formatMonth = dateOrMonth => `${formatMonthName(dateOrMonth)} ${getYear(dateOrMonth)}`;
+
+/** 'Eki 2026' */
+export const formatShortMonth = dateOrMonth => `${formatShortMonthName(dateOrMonth)} ${getYear(dateOrMonth)}`;
 
 /** 'Çarşamba' */
 export const formatWeekday = date => NAMES.weekdays[getWeekday(date)];
@@ -31,12 +34,15 @@ export const formatDate = date => `${formatDayAndMonth(date)} ${getYear(date)}`;
 /** '14.10.2026' */
 export const formatNumericDate = date => date.split('-').reverse().join('.');
 
-/** '1 Tem – 31 Ara 2026'; the first year appears only when it differs from the second. */
+/** '1 Tem – 31 Ara 2026' or '20–22 Mar 2026': the start omits the year and month that it shares with the end. */
 export const formatDateRange = (startDate, endDate) => {
     const formatDay = date => `${getDayOfMonth(date)} ${formatShortMonthName(date)}`;
     const endText = `${formatDay(endDate)} ${getYear(endDate)}`;
     if (startDate === endDate) {
         return endText;
+    }
+    if (getMonth(startDate) === getMonth(endDate)) {
+        return `${getDayOfMonth(startDate)}–${endText}`;
     }
     const startYear = getYear(startDate) === getYear(endDate) ? '' : ` ${getYear(startDate)}`;
     return `${formatDay(startDate)}${startYear} – ${endText}`;

@@ -1,5 +1,6 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { MAX_FONT_SCALE, spacing } from '../../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { FieldFrame } from './FieldFrame';
 import { withInputValue } from './inputValue';
@@ -11,7 +12,7 @@ const MONEY_INPUT_WIDTH = 156;
 
 /** A row of a ListSection with a number input beside its label. `kind` is a key of NUMBER_KINDS. */
 export const NumberRow = withInputValue(({ kind, label, hint, error, scrollRequest, ...inputProps }) => {
-    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    const fontScale = useFontScale();
     const width = (kind === 'money' ? MONEY_INPUT_WIDTH : INPUT_WIDTH) * fontScale;
     return (
         <FieldFrame error={error} scrollRequest={scrollRequest} style={styles.frame}>

@@ -1,10 +1,10 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { translate } from '../../locales/i18n';
 import { spacing } from '../../theme/tokens';
 
-const NARROW_WINDOW_WIDTH = 360;
 // A longer label wraps instead of pushing the button to the next line.
 const MAX_LABEL_WIDTH_RATIO = 0.55;
 
@@ -18,8 +18,8 @@ const getValueVariant = (value, isNarrow) => {
 
 /** The live result beside the Save button, which moves under a result that leaves it no room. */
 export const ResultBar = ({ label, value, onSave }) => {
-    const { width, fontScale } = useWindowDimensions();
-    const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
+    const { width } = useWindowDimensions();
+    const isNarrow = useIsNarrow();
     const text = value ?? '—';
     return (
         <View style={styles.bar}>

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { Section } from '../../../components/Section';
-import { formatMonth } from '../../../utils/dateFormat';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { formatMonth, formatShortMonth } from '../../../utils/dateFormat';
 import { formatNumber, formatPercent } from '../../../utils/numberFormat';
 
 /** The agreed raises as chips. onSelect receives the percentage as the text of a field. */
 export const RaisePresets = memo(({ presets, selectedPreset, onSelect }) => {
     const { t } = useTranslation();
+    const isNarrow = useIsNarrow();
     const title = t('calculators.raise.presetsTitle');
     return (
         <Section title={title}>
@@ -18,7 +20,7 @@ export const RaisePresets = memo(({ presets, selectedPreset, onSelect }) => {
                     <View key={preset.month} style={styles.cell}>
                         <Chip
                             label={t('calculators.raise.preset', {
-                                month: formatMonth(preset.month),
+                                month: isNarrow ? formatShortMonth(preset.month) : formatMonth(preset.month),
                                 percent: formatPercent(preset.percent),
                             })}
                             isSelected={preset === selectedPreset}

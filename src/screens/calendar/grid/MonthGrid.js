@@ -1,11 +1,12 @@
 import { memo, useMemo } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useToday } from '../../../context/TodayContext';
 import { findLeaveOnDate } from '../../../domain/leave/leaveDays';
 import { WEEKDAYS, buildMonthGrid } from '../../../domain/shifts/monthGrid';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { createThemedStyles } from '../../../theme/theme';
-import { MAX_FONT_SCALE, radius, spacing } from '../../../theme/tokens';
+import { radius, spacing } from '../../../theme/tokens';
 import { formatShortWeekday } from '../../../utils/dateFormat';
 import { DayCell } from './DayCell';
 
@@ -58,7 +59,7 @@ const DaySlot = memo(({ date, leave, ...cellProps }) => {
 export const MonthGrid = memo(({ month, entriesByDate, leaves, onPressDate }) => {
     const styles = useStyles();
     const today = useToday();
-    const minHeight = WEEK_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    const minHeight = WEEK_HEIGHT * useFontScale();
     const weeks = useMemo(() => buildMonthGrid(month), [month]);
 
     const renderDay = (date, weekdayIndex) => (

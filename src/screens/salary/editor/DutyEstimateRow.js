@@ -47,40 +47,42 @@ export const DutyEstimateRow = memo(({ dutyMonth, onMonthChange, onUseAmount }) 
         );
 
     return (
-        <View style={styles.panel}>
-            <View style={styles.estimate}>
-                <QueryContent query={shiftMonthQuery}>{renderEstimate}</QueryContent>
-                {valueGroups && <OutdatedBanner month={dutyMonth} valueGroups={valueGroups} />}
-            </View>
-            {missingReason !== 'fixedPayment' && (
-                <View style={styles.links}>
-                    <TextLink
-                        label={t('salary.payslip.estimateSource', { month })}
-                        icon="chevron-down"
-                        accessibilityHint={t('dates.selectMonth')}
-                        onPress={chooseMonth}
-                    />
-                    {onUseAmount && estimateKurus !== undefined && (
-                        <TextLink
-                            label={t('salary.payslip.useEstimate')}
-                            onPress={() => onUseAmount(formatMoneyInput(estimateKurus))}
-                        />
-                    )}
+        <>
+            <View style={styles.panel}>
+                <View style={styles.estimate}>
+                    <QueryContent query={shiftMonthQuery}>{renderEstimate}</QueryContent>
                 </View>
-            )}
+                {missingReason !== 'fixedPayment' && (
+                    <View style={styles.links}>
+                        <TextLink
+                            label={t('salary.payslip.estimateSource', { month })}
+                            icon="chevron-down"
+                            accessibilityHint={t('dates.selectMonth')}
+                            onPress={chooseMonth}
+                        />
+                        {onUseAmount && estimateKurus !== undefined && (
+                            <TextLink
+                                label={t('salary.payslip.useEstimate')}
+                                onPress={() => onUseAmount(formatMoneyInput(estimateKurus))}
+                            />
+                        )}
+                    </View>
+                )}
+            </View>
+            {valueGroups && <OutdatedBanner month={dutyMonth} valueGroups={valueGroups} />}
             <MonthPickerSheet
                 isVisible={isPickerVisible}
                 month={dutyMonth}
                 onSelect={onMonthChange}
                 onClose={() => setIsPickerVisible(false)}
             />
-        </View>
+        </>
     );
 });
 
 const useStyles = createThemedStyles(colors => ({
     panel: { borderRadius: radius.md, backgroundColor: colors.accentTint },
-    estimate: { gap: spacing.sm, padding: spacing.md },
+    estimate: { padding: spacing.md },
     links: {
         flexDirection: 'row',
         flexWrap: 'wrap',
