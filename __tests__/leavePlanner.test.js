@@ -70,7 +70,7 @@ describe('planning', () => {
             settings: { serviceStartDate: '2027-01-08' },
             tables: { leaves: [{ id: 'early', startDate: '2027-01-04', endDate: '2027-01-05' }] },
         });
-        await press(/^4–\d+ Oca/);
+        await press(/^4–5 Oca/);
 
         await press('Dilekçe hazırla');
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
+import { useIsFirstRender } from '../hooks/useIsFirstRender';
 import { useStableCallback } from '../hooks/useStableCallback';
 import { IconButton } from './IconButton';
 
@@ -10,11 +11,17 @@ export const HeaderAction = ({ icon, label, onPress }) => {
     // A stable handler keeps a keystroke in the screen from re-rendering the navigator.
     const handlePress = useStableCallback(onPress);
 
+    // setOptions renders the navigator again, so it waits until the screen's first frame is drawn.
+    const isFirstRender = useIsFirstRender();
+
     useLayoutEffect(() => {
+        if (isFirstRender) {
+            return undefined;
+        }
         const button = <IconButton icon={icon} label={label} onPress={handlePress} />;
         navigation.setOptions({ headerRight: () => button });
         return () => navigation.setOptions({ headerRight: undefined });
-    }, [navigation, icon, label, handlePress]);
+    }, [navigation, icon, label, handlePress, isFirstRender]);
 
     return null;
 };
