@@ -59,7 +59,7 @@ export const PetitionDraftsScreen = ({ navigation }) => {
     const renderList = drafts => (
         <FlatList
             data={drafts}
-            initialNumToRender={8}
+            initialNumToRender={6}
             windowSize={3}
             maxToRenderPerBatch={4}
             contentContainerStyle={styles.content}
