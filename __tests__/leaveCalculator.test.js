@@ -181,6 +181,6 @@ describe('balance', () => {
 
         await press(/2025 izinlerini göster/);
 
-        expect(screen.getByText('4 Ağu – 8 Ağu 2025')).toBeOnTheScreen();
+        expect(screen.getByText('4–8 Ağu 2025')).toBeOnTheScreen();
     });
 });
