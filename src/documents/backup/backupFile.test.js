@@ -17,8 +17,10 @@ const expectRejection = (text, expectedError) =>
 
 test('reads a version 1 file whole', () => {
     const text = readFixture('backup-v1.json');
+    const expectedBackup = { ...JSON.parse(text), version: 2 };
+    expectedBackup.tables.leaves[0].plannedInYear = null;
 
-    expect(parseBackupText(text)).toMatchObject({ ...JSON.parse(text), version: 2 });
+    expect(parseBackupText(text)).toEqual(expectedBackup);
 });
 
 test('reads a version 2 file whole', () => {
