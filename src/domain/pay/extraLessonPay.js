@@ -1,6 +1,6 @@
 // Extra lessons, law 657 article 176.
 import Big from 'big.js';
-import { countDaysBetween, getFirstDate, getLastDate, getWeekStartDate } from '../../utils/dates';
+import { countRangeDays, getFirstDate, getLastDate, getWeekStartDate } from '../../utils/dates';
 import { buildHourlyLine } from './arithmetic';
 import { DEDUCTION_RULES, buildBreakdown } from './breakdown';
 
@@ -32,7 +32,8 @@ export const getLessonHourRates = (educationLevel, coefficientSet) => {
 
 /** Returns the school duty hours that `month` can pay: the weekly limit for each week that it touches. */
 export const getSchoolDutyHourLimit = (month, coefficientSet) => {
-    const dayCount = countDaysBetween(getWeekStartDate(getFirstDate(month)), getLastDate(month)) + 1;
+    const startDate = getWeekStartDate(getFirstDate(month));
+    const dayCount = countRangeDays({ startDate, endDate: getLastDate(month) });
     return Math.ceil(dayCount / 7) * coefficientSet.schoolDutyWeeklyHours;
 };
 

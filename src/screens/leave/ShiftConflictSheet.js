@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ShiftTypeDot } from '../../components/shifts/ShiftTypeDot';
+import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { formatDayAndMonth } from '../../utils/dateFormat';
 
 const MAX_LISTED_SHIFT_COUNT = 4;
@@ -16,29 +17,33 @@ const MAX_LISTED_SHIFT_COUNT = 4;
  */
 export const ShiftConflictSheet = ({ shifts, onChoose, onClosed }) => {
     const { t } = useTranslation();
-    const [answer, setAnswer] = useState(null);
+    const [isVisible, setIsVisible] = useState(true);
+    const { deferAction, runDeferredAction } = useDeferredAction();
     const unlistedCount = shifts.length - MAX_LISTED_SHIFT_COUNT;
+
+    const chooseRemovedShifts = removedShiftIds => {
+        deferAction(() => onChoose(removedShiftIds));
+        setIsVisible(false);
+    };
 
     const handleClosed = () => {
         onClosed();
-        if (!answer.isCancelled) {
-            onChoose(answer.removedShiftIds);
-        }
+        runDeferredAction();
     };
 
     return (
         <ConfirmSheet
-            isVisible={answer === null}
+            isVisible={isVisible}
             isDestructive
             title={t('leave.conflict.title', { count: shifts.length })}
             message={t('leave.conflict.message')}
             confirmLabel={t('leave.conflict.remove')}
             alternative={{
                 label: t('leave.conflict.keep'),
-                onPress: () => setAnswer({ removedShiftIds: [] }),
+                onPress: () => chooseRemovedShifts([]),
             }}
-            onConfirm={() => setAnswer({ removedShiftIds: shifts.map(shift => shift.id) })}
-            onCancel={() => setAnswer({ isCancelled: true })}
+            onConfirm={() => chooseRemovedShifts(shifts.map(shift => shift.id))}
+            onCancel={() => setIsVisible(false)}
             onClosed={handleClosed}
         >
             <Card>
